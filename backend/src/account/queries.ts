@@ -1,0 +1,58 @@
+import type { Account, User } from '@remanso/core/model/account';
+import type { ProfileChange } from '@remanso/core/validation/profile';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/connect';
+import { Refusal } from '../http/Refusal';
+import { entitlementOf } from '../membership/entitlements';
+import { users } from './tables';
+
+const toUser = (row: typeof users.$inferSelect | undefined): User => {
+  if (!row) {
+    throw new Refusal('unauthorized');
+  }
+  return {
+    ...row,
+    isTeacher: row.teacherStatus === 'verified',
+    createdAt: row.createdAt.toISOString(),
+  };
+};
+
+export const readUser = async (db: Database, userId: string): Promise<User> => {
+  const [row] = await db.select().from(users).where(eq(users.id, userId));
+  return toUser(row);
+};
+
+export const readAccount = async (
+  context: Context,
+  userId: string,
+): Promise<Account> => {
+  const [user, entitlement] = await Promise.all([
+    readUser(context.db, userId),
+    entitlementOf(context, userId),
+  ]);
+  return { user, entitlement };
+};
+
+export const findOrCreateUser = async (
+  db: Database,
+  email: string,
+): Promise<User> => {
+  const [row] = await db
+    .insert(users)
+    .values({ email })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
+  return toUser(row);
+};
+
+export const changeProfile = async (
+  db: Database,
+  userId: string,
+  change: ProfileChange,
+): Promise<void> => {
+  await db
+    .update(users)
+    .set({ ...change, onboarded: true })
+    .where(eq(users.id, userId));
+};

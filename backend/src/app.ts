@@ -1,0 +1,25 @@
+import express, { type Express } from 'express';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
+import type { Context } from './context';
+import { errorReplies } from './http/errorReplies';
+import { mountRoutes } from './http/mount';
+import { Refusal } from './http/Refusal';
+import { requestLog } from './http/requestLog';
+import type { Route } from './http/route';
+
+export const createApp = (context: Context, routes: Route[]): Express => {
+  const app = express();
+  app.disable('x-powered-by');
+  app.disable('etag');
+  app.use(
+    requestLog(context.log),
+    xContentTypeOptions(),
+    strictTransportSecurity(),
+  );
+  mountRoutes(app, context, routes);
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(errorReplies(context.log));
+  return app;
+};

@@ -1,0 +1,5 @@
+import type { Settings } from '../settings';
+
+export interface SignInAdapters {}
+
+export const signInAdapters = (_settings: Settings): SignInAdapters => ({});

@@ -1,0 +1,38 @@
+import { promisify } from 'node:util';
+import express, { type Express, type RequestHandler } from 'express';
+import type { Context } from '../context';
+import { createGuards, type Guard } from './guards';
+import type { Route } from './route';
+
+const serve = (route: Route, guard: Guard): RequestHandler => {
+  const bodyParser =
+    route.bodyFormat === 'form' ? express.urlencoded : express.json;
+  const readBody = promisify(bodyParser({ limit: route.bodyLimit ?? '100kb' }));
+
+  return async (req, res) => {
+    const caller = await guard(req);
+    if (route.body) {
+      await readBody(req, res);
+    }
+    const result = await route.run(req, res, caller);
+    if (res.headersSent) {
+      return;
+    }
+    if (result === undefined) {
+      res.status(204).end();
+    } else {
+      res.status(route.status ?? 200).json(result);
+    }
+  };
+};
+
+export const mountRoutes = (
+  app: Express,
+  context: Context,
+  routes: Route[],
+): void => {
+  const guards = createGuards(context);
+  for (const route of routes) {
+    app[route.method](route.path, serve(route, guards[route.access]));
+  }
+};

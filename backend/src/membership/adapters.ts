@@ -1,0 +1,7 @@
+import type { Settings } from '../settings';
+
+export interface MembershipAdapters {}
+
+export const membershipAdapters = (
+  _settings: Settings,
+): MembershipAdapters => ({});

@@ -1,0 +1,1 @@
+export const PUBLISHING_ERRORS = {} as const;
