@@ -1,6 +1,7 @@
 import type { ContentCard } from '@remanso/core/model/catalog';
 import type { Logger } from 'pino';
 import type { Database } from '../db/connect';
+import { seedVocabulary } from '../vocabulary/queries';
 
 /** The published catalog, held in memory and kept in step with PostgreSQL. */
 export interface LiveCatalog {
@@ -18,8 +19,11 @@ interface Sources {
   publicUrl: string;
 }
 
-export const openCatalog = async (_sources: Sources): Promise<LiveCatalog> => ({
-  card: () => undefined,
-  refresh: async () => {},
-  close: async () => {},
-});
+export const openCatalog = async ({ db }: Sources): Promise<LiveCatalog> => {
+  await seedVocabulary(db);
+  return {
+    card: () => undefined,
+    refresh: async () => {},
+    close: async () => {},
+  };
+};
