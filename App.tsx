@@ -1,0 +1,42 @@
+import { useState, useSyncExternalStore, type FC } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { LanguageProvider } from './src/components/common/LanguageProvider';
+import { Launch } from './src/components/common/Launch';
+import { Toasts } from './src/components/common/Toasts';
+import { DeviceContext } from './src/hooks/useDevice';
+import { RootStack } from './src/navigation/RootStack';
+import { createStoreHost } from './src/store/storeHost';
+import type { Device } from './src/types/device';
+
+interface Props {
+  device: Device;
+}
+
+export const App: FC<Props> = ({ device }) => {
+  const [host] = useState(() => createStoreHost(device));
+  const opened = useSyncExternalStore(host.subscribe, host.current);
+
+  return (
+    <DeviceContext value={device}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            {opened ? (
+              <Provider key={opened.userId} store={opened.store}>
+                <LanguageProvider>
+                  <RootStack signedIn={opened.userId !== null} />
+                </LanguageProvider>
+              </Provider>
+            ) : (
+              <Launch />
+            )}
+            <Toasts />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DeviceContext>
+  );
+};

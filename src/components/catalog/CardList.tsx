@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FC, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme';
+
+const Gap: FC = () => <View style={styles.gap} />;
+
+/** A long list of cards, with the page's spacing, for a `<Page fixed>`. */
+export const CardList = <Item,>(props: FlashListProps<Item>): ReactElement => (
+  <FlashList
+    keyboardDismissMode="on-drag"
+    keyboardShouldPersistTaps="handled"
+    maintainVisibleContentPosition={{ disabled: true }}
+    ItemSeparatorComponent={Gap}
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.chips,
+    paddingBottom: SPACE.gutter,
+  },
+  gap: { height: SPACE.cards },
+});

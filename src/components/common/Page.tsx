@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type FC, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { COLUMN, DARK, SPACE, themedStyles, useColors } from '../../theme';
+import { OfflineBanner } from './OfflineBanner';
+
+const EDGES_OVER_TABS: Edge[] = ['top', 'left', 'right'];
+
+interface Props {
+  header?: ReactNode;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a list. It gets no padding. */
+  fixed?: boolean;
+  children?: ReactNode;
+}
+
+export const Page: FC<Props> = ({ header, footer, fixed, children }) => {
+  const styles = useStyles();
+  const dark = useColors() === DARK;
+  const overTabs = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <SafeAreaView
+      edges={overTabs ? EDGES_OVER_TABS : undefined}
+      style={styles.page}
+    >
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <OfflineBanner />
+      <View style={styles.column}>
+        {header}
+        {fixed ? (
+          children
+        ) : (
+          <KeyboardAwareScrollView
+            bottomOffset={96}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </SafeAreaView>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { ...COLUMN, flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.sections,
+    padding: SPACE.gutter,
+    paddingTop: SPACE.chips,
+  },
+  footer: {
+    gap: 4,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.cards,
+  },
+}));

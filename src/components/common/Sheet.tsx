@@ -1,0 +1,109 @@
+import { useEffect, useRef, type FC, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useWords } from '../../hooks/useWords';
+import { COLUMN, RADII, SPACE, themedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Fill, Row } from './Row';
+
+interface Props {
+  open: boolean;
+  title: string;
+  /** Pinned under the content, which scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+  /** The person dismissed it. Not called when `open` turns false. */
+  onClose: () => void;
+}
+
+export const Sheet: FC<Props> = ({
+  open,
+  title,
+  footer,
+  children,
+  onClose,
+}) => {
+  const styles = useStyles();
+  const { t } = useWords();
+  const reducedMotion = useReducedMotion();
+  const sheet = useRef<ActionSheetRef>(null);
+  // The library keeps the handler that it had when the sheet opened.
+  const onDismiss = useRef<() => void>(undefined);
+
+  useEffect(() => {
+    onDismiss.current = open ? onClose : undefined;
+  });
+
+  useEffect(() => {
+    if (open) {
+      sheet.current?.show();
+    } else if (sheet.current?.isOpen()) {
+      sheet.current.hide();
+    }
+  }, [open]);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      animated={!reducedMotion}
+      defaultOverlayOpacity={0.5}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      containerStyle={styles.sheet}
+      onClose={() => onDismiss.current?.()}
+    >
+      <Row style={styles.header}>
+        <Fill>
+          <AppText role="heading" variant="section">
+            {title}
+          </AppText>
+        </Fill>
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </ActionSheet>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  sheet: {
+    ...COLUMN,
+    maxHeight: '90%',
+    borderTopLeftRadius: RADII.chip,
+    borderTopRightRadius: RADII.chip,
+    backgroundColor: colors.page,
+  },
+  header: {
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.chips,
+    paddingTop: SPACE.cards,
+  },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  content: {
+    gap: SPACE.padding,
+    padding: SPACE.gutter,
+    paddingTop: SPACE.chips,
+  },
+  footer: {
+    gap: 4,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.chips,
+    paddingBottom: SPACE.padding,
+  },
+}));

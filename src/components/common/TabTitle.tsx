@@ -1,0 +1,39 @@
+import type { FC, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme';
+import { AppText } from './AppText';
+import { Fill, Row } from './Row';
+
+interface Props {
+  title: string;
+  overline?: string;
+  /** Actions, at the trailing edge. */
+  children?: ReactNode;
+}
+
+/** The top bar of a tab, which has a large title and no way back. */
+export const TabTitle: FC<Props> = ({ title, overline, children }) => (
+  <Row gap={0} style={styles.bar}>
+    <Fill>
+      {!!overline && (
+        <AppText variant="caption" tone="muted">
+          {overline}
+        </AppText>
+      )}
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+    </Fill>
+    {children}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 72,
+    paddingLeft: SPACE.gutter,
+    paddingRight: 10,
+    paddingTop: SPACE.padding,
+    paddingBottom: SPACE.chips,
+  },
+});

@@ -1,0 +1,10 @@
+import { followMembership } from './account/followMembership';
+import { keepVocabulary } from './catalog/keepVocabulary';
+import { followConnection } from './connection/followConnection';
+import type { Effect } from './types';
+
+export const EFFECTS: Effect[] = [
+  followConnection,
+  followMembership,
+  keepVocabulary,
+];

@@ -1,0 +1,78 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import throttle from 'lodash/throttle';
+import { storage } from './storage';
+import type { AppStore, RootState } from './types';
+import { watch } from './watch';
+
+/** A part of an account's state that is kept on the phone, under its own key. */
+export interface StoredPart<T = unknown> {
+  name: string;
+  /** Another version is not read, so raising a queue's needs a migration. */
+  version: number;
+  /** A cache goes at sign-out. A queue waits for its account to return. */
+  kind: 'cache' | 'queue';
+  /** Without it, each change is written at once, with no timer. */
+  writeEveryMs?: number;
+  select(state: RootState): T;
+  trim?(value: T): T;
+  restore(value: T): UnknownAction;
+}
+
+export const storedPart = <T>(part: StoredPart<T>): StoredPart => part;
+
+export interface Persistence {
+  restore(): Promise<void>;
+  /** Writes each change from now on. Returns the way to stop. */
+  follow(): () => void;
+  discard(kinds: StoredPart['kind'][]): Promise<void>;
+}
+
+export const createPersistence = (
+  store: AppStore,
+  userId: string,
+  parts: StoredPart[],
+  onError: (error: Error) => void,
+): Persistence => {
+  const keyOf = ({ name }: StoredPart): string => `${userId}/${name}`;
+
+  const read = async (part: StoredPart): Promise<void> => {
+    const stored = JSON.parse((await storage.getItem(keyOf(part))) ?? 'null');
+    if (stored?.version === part.version) {
+      store.dispatch(part.restore(stored.value));
+    }
+  };
+
+  const follow = (part: StoredPart): (() => void) => {
+    const write = (whole: unknown): void => {
+      const value = part.trim ? part.trim(whole) : whole;
+      storage
+        .setItem(keyOf(part), JSON.stringify({ version: part.version, value }))
+        .catch(onError);
+    };
+    const writeSoon = throttle(write, part.writeEveryMs, { leading: false });
+    const stop = watch(
+      store,
+      part.select,
+      part.writeEveryMs ? writeSoon : write,
+    );
+    return () => {
+      stop();
+      writeSoon.cancel();
+    };
+  };
+
+  return {
+    async restore() {
+      // Each part is read alone, so that a damaged one costs no other.
+      await Promise.all(parts.map(part => read(part).catch(onError)));
+    },
+    follow() {
+      const stops = parts.map(follow);
+      return () => stops.forEach(stop => stop());
+    },
+    discard: kinds =>
+      storage.removeMany(
+        parts.filter(part => kinds.includes(part.kind)).map(keyOf),
+      ),
+  };
+};

@@ -1,0 +1,6 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from '../services/api';
+import { accountSlice } from './account/accountSlice';
+import { cardsSlice } from './catalog/cardsSlice';
+
+export const rootReducer = combineSlices(api, accountSlice, cardsSlice);

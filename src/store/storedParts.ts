@@ -1,0 +1,9 @@
+import { storedAccount } from './account/storedAccount';
+import { storedAnswers, storedCards } from './catalog/storedCatalog';
+import type { StoredPart } from './persistence';
+
+export const STORED_PARTS: StoredPart[] = [
+  storedAccount,
+  storedAnswers,
+  storedCards,
+];

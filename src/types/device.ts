@@ -1,0 +1,39 @@
+import type { Tokens } from '@remanso/core/model/account';
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface TokenVault {
+  /** Null means that nothing is stored. A failed read rejects. */
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Clock {
+  /** The phone's time, in milliseconds since 1970. It may be wrong. */
+  now(): number;
+  /** Milliseconds that only move forward, whatever happens to the time. */
+  elapsed(): number;
+  timeZone(): string;
+}
+
+export interface CrashReports {
+  identify(userId: string | null): void;
+  record(error: Error): void;
+}
+
+export interface GradientProps {
+  /** From top to bottom. */
+  colors: string[];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** What an entry point hands to the app. */
+export interface Device {
+  apiUrl: string;
+  clock: Clock;
+  vault: TokenVault;
+  crashes: CrashReports;
+  Gradient: ComponentType<GradientProps>;
+}
