@@ -45,7 +45,7 @@ export const itemChangeSchema = object({
   bodyEn: text(200_000).nullable(),
   bodyEs: text(200_000).nullable(),
   lessons: array(slug()).max(400),
-  ceuHours: number().min(0).max(1000),
+  ceuHours: number().min(0).max(999),
   certificate: boolean(),
   isFree: boolean(),
   publishedAt: instant(),

@@ -2,12 +2,13 @@ import type { LoggedChange } from '@remanso/core/model/publishing';
 import { desc, eq, lt } from 'drizzle-orm';
 import { chunk } from 'lodash-es';
 import { users } from '../account/tables';
+import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { editorChanges } from './tables';
 
 const PAGE_SIZE = 100;
 
-export type LogEntry = Omit<typeof editorChanges.$inferInsert, 'at'>;
+type LogEntry = Omit<typeof editorChanges.$inferInsert, 'at'>;
 
 export const logChanges = async (
   tx: Database,
@@ -20,6 +21,18 @@ export const logChanges = async (
       .values(some.map(entry => ({ ...entry, at })));
   }
 };
+
+/** Makes a change and its entry in the log, in one transaction. */
+export const logged = <T>(
+  { db, now }: Context,
+  entry: LogEntry,
+  change: (tx: Database) => Promise<T>,
+): Promise<T> =>
+  db.transaction(async tx => {
+    const result = await change(tx);
+    await logChanges(tx, now(), [entry]);
+    return result;
+  });
 
 /** A page of the log, newest first. */
 export const readChangeLog = async (

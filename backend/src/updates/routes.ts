@@ -1,4 +1,12 @@
 import type { Context } from '../context';
-import type { Route } from '../http/route';
+import { route, type Route } from '../http/route';
+import { readFeed } from './feed';
 
-export const updatesRoutes = (_context: Context): Route[] => [];
+export const updatesRoutes = (context: Context): Route[] => [
+  route({
+    method: 'get',
+    path: '/updates',
+    access: 'token',
+    handle: async () => ({ items: await readFeed(context) }),
+  }),
+];

@@ -1,12 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import type {
   Difference,
   Fault,
   Section,
 } from '@remanso/core/model/publishing';
-import { isEqual } from 'lodash-es';
-
-const TURN_MS = 10;
+import { inTurns } from '../inTurns';
+import { changedFields } from '../records';
 
 export type Complain = (field: string, message: string) => void;
 
@@ -15,21 +13,6 @@ export interface Plan {
   faults: Fault[];
   differences: Difference[];
 }
-
-/** Goes through a long list, letting other requests be served meanwhile. */
-export const inTurns = async <T>(
-  list: T[],
-  visit: (entry: T, index: number) => void,
-): Promise<void> => {
-  let turnStart = performance.now();
-  for (const [index, entry] of list.entries()) {
-    visit(entry, index);
-    if (performance.now() - turnStart > TURN_MS) {
-      await setImmediate();
-      turnStart = performance.now();
-    }
-  }
-};
 
 interface SectionChanges<Change, Entry> {
   section: Section;
@@ -64,10 +47,11 @@ export const planSection = async <
     seen.add(id);
     const stored = records.get(id);
     const record = apply(change, stored, complain);
-    const fields = Object.keys(stored ?? {}).filter(
-      field => !isEqual(stored?.[field], record?.[field]),
-    );
-    if (record && (!stored || fields.length)) {
+    if (!record) {
+      return;
+    }
+    const fields = changedFields(stored, record);
+    if (!stored || fields.length) {
       const action = stored ? 'update' : 'create';
       plan.differences.push({ section, id, action, fields });
       records.set(id, record);
@@ -76,17 +60,3 @@ export const planSection = async <
   });
   return changed;
 };
-
-/** A change laid over a record. What the change leaves undefined stays. */
-export const overlay = <T extends object>(base: T, change: Partial<T>): T => {
-  const result = { ...base };
-  for (const field in base) {
-    if (change[field] !== undefined) {
-      result[field] = change[field];
-    }
-  }
-  return result;
-};
-
-export const byId = <T extends { id: string }>(list: T[]): Map<string, T> =>
-  new Map(list.map(entry => [entry.id, entry]));

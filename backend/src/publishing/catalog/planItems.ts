@@ -6,12 +6,13 @@ import type {
   TermRecord,
 } from '@remanso/core/validation/publishing';
 import { memoize, round, sortBy } from 'lodash-es';
+import { overlay } from '../records';
 import { sanitise } from './articleHtml';
 import { EDITIONS } from './editions';
 import { checkItem } from './itemRules';
 import { lessonFaults } from './lessonRules';
 import type { MediaByKey } from './mediaFields';
-import { overlay, planSection, type Complain, type Plan } from './plan';
+import { planSection, type Complain, type Plan } from './plan';
 import {
   FIELD_OF_KIND,
   fileTags,
@@ -118,7 +119,7 @@ export const planItems = async (
     apply(change, stored, complain) {
       const type = change.type ?? stored?.type;
       if (!type) {
-        complain('type', 'a new item needs a type');
+        complain('type', 'no item has this id yet, and a new one needs a type');
         return undefined;
       }
       const item = overlay(stored ?? newItem(change.id, type, now), change);

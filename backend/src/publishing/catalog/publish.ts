@@ -1,17 +1,18 @@
 import type { Difference, Fault, Media } from '@remanso/core/model/publishing';
 import type { Publication } from '@remanso/core/validation/publishing';
 import { sql } from 'drizzle-orm';
-import { compact, map, sortBy, uniq, uniqBy } from 'lodash-es';
+import { compact, map, uniq } from 'lodash-es';
 import { nextRevision } from '../../catalog/revision';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connect';
-import { Refusal } from '../../http/Refusal';
 import { settleCourses } from '../../learning/completion';
 import { logChanges } from '../changeLog';
 import { drawDefaultPosters } from '../media/defaultPosters';
 import { findMedia } from '../media/store';
+import { byId } from '../records';
+import { mergeFaults, refusalOf } from './faults';
 import { ITEM_MEDIA_FIELDS } from './mediaFields';
-import { byId, type Plan } from './plan';
+import type { Plan } from './plan';
 import { planItems, type Known } from './planItems';
 import { readItemRecords, relatedItemIds } from './readItems';
 import { planTeachers, readTeacherRecords, writeTeachers } from './teachers';
@@ -51,17 +52,11 @@ const readKnown = async (
   };
 };
 
-const refusalOf = (found: Fault[]): Refusal => {
-  const faults = sortBy(
-    uniqBy(found, fault => JSON.stringify(fault)),
-    'section',
-    'index',
+/** Editors take turns, so that what was checked is what is written. */
+export const awaitTurn = async (tx: Database): Promise<void> => {
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtext('remanso:publish'))`,
   );
-  const { field, message } = faults[0]!;
-  const more = faults.length > 1 ? ` (and ${faults.length - 1} more)` : '';
-  return new Refusal('publication_faults', `${field}: ${message}${more}`, {
-    faults,
-  });
 };
 
 /** Publishes all of it, or refuses with every fault. Returns what changed. */
@@ -70,12 +65,9 @@ export const publish = async (
   publication: Publication,
   { dryRun, faults = [] }: Options = {},
 ): Promise<Difference[]> => {
-  const plan: Plan = { faults, differences: [] };
+  const plan: Plan = { faults: [], differences: [] };
   await context.db.transaction(async tx => {
-    // Editors take turns, so that what was checked is what is written.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext('remanso:publish'))`,
-    );
+    await awaitTurn(tx);
     const now = context.now();
     const known = await readKnown(tx, publication, dryRun?.media);
     const terms = await planTerms(plan, publication.terms ?? [], known.terms);
@@ -91,8 +83,8 @@ export const publish = async (
       known,
       now.toISOString(),
     );
-    if (plan.faults.length) {
-      throw refusalOf(plan.faults);
+    if (faults.length || plan.faults.length) {
+      throw refusalOf(mergeFaults(faults, plan.faults));
     }
     if (dryRun || !plan.differences.length) {
       return;

@@ -1,5 +1,5 @@
 import type { ItemRecord } from '@remanso/core/validation/publishing';
-import { eq } from 'drizzle-orm';
+import { eq, gt } from 'drizzle-orm';
 import { chunk, groupBy } from 'lodash-es';
 import {
   bodies,
@@ -15,6 +15,8 @@ import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/connect';
 import { isDefaultPoster } from '../media/defaultPosters';
 import { fileTags } from './tags';
+
+const PAGE_SIZE = 500;
 
 /** Groups parts by item and language, and gives a way to ask for a group. */
 const partsOf = <T extends { contentId: string; language?: string }>(
@@ -113,10 +115,28 @@ export const readItemRecords = async (
   ids: string[],
 ): Promise<ItemRecord[]> => {
   const records = [];
-  for (const some of chunk(ids, 500)) {
+  for (const some of chunk(ids, PAGE_SIZE)) {
     records.push(...(await readSome(db, some)));
   }
   return records;
+};
+
+/** The items that follow an id. After the last, the page is empty. */
+export const readItemPage = async (
+  db: Database,
+  after = '',
+): Promise<ItemRecord[]> => {
+  const { id } = contentItems;
+  const rows = await db
+    .select({ id })
+    .from(contentItems)
+    .where(gt(id, after))
+    .orderBy(id)
+    .limit(PAGE_SIZE);
+  return readSome(
+    db,
+    rows.map(row => row.id),
+  );
 };
 
 /** The courses that list any of these items, and the lessons that they list. */

@@ -8,8 +8,9 @@ import { teachers } from '../../catalog/tables';
 import { upsertRows } from '../../db/bulk';
 import type { Database } from '../../db/connect';
 import { plainName } from '../lookup';
+import { overlay } from '../records';
 import { checkMedia, type MediaByKey } from './mediaFields';
-import { overlay, planSection, type Plan } from './plan';
+import { planSection, type Plan } from './plan';
 
 export const readTeacherRecords = (db: Database): Promise<TeacherRecord[]> => {
   const { id, name, bioEn, bioEs, photoKey } = teachers;

@@ -7,7 +7,8 @@ import { poseFamilies, terms } from '../../catalog/tables';
 import { isAnyOf, replaceRows, upsertRows } from '../../db/bulk';
 import type { Database } from '../../db/connect';
 import { readTerms } from '../../vocabulary/queries';
-import { overlay, planSection, type Complain, type Plan } from './plan';
+import { overlay } from '../records';
+import { planSection, type Complain, type Plan } from './plan';
 import { termLookup } from './tags';
 
 export const readTermRecords = async (db: Database): Promise<TermRecord[]> =>

@@ -33,8 +33,8 @@ const drawing = ([deep, glow]: [string, string]): string => `
     <rect width="1200" height="675" fill="url(#light)"/>
     <circle cx="600" cy="270" r="84" fill="#fff" opacity=".9"/>
     <g fill="${deep}">
-      <path d="M0 250Q170 190 330 310T640 405H0ZM1200 220Q1030 210 890 320T560 405H1200Z" opacity=".4"/>
-      <path d="M0 330Q130 280 260 350T500 405H0ZM1200 310Q1080 290 960 360T730 405H1200Z" opacity=".7"/>
+      <path d="M0 250Q170 190 330 310Q450 395 640 405H0ZM1200 220Q1030 210 890 320Q780 400 560 405H1200Z" opacity=".4"/>
+      <path d="M0 330Q130 280 260 350Q350 398 500 405H0ZM1200 310Q1080 290 960 360Q880 402 730 405H1200Z" opacity=".7"/>
       <rect y="405" width="1200" height="270" opacity=".3"/>
     </g>
     <g fill="none" stroke="#fff" stroke-width="4">

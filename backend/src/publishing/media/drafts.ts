@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { subDays } from 'date-fns';
 import type { Target } from './source';
 
 const FOLDERS = ['recordings', 'images', 'captions'];
@@ -22,5 +23,20 @@ export const writeThroughDraft = async (
     await write({ key, mediaDir, draft });
   } finally {
     await rm(draft, { recursive: true, force: true });
+  }
+};
+
+/** Removes what an interrupted upload left more than a day ago. */
+export const clearAbandonedDrafts = async (
+  mediaDir: string,
+  now: Date,
+): Promise<void> => {
+  for (const id of await readdir(draftFolder(mediaDir, '.'))) {
+    const folder = draftFolder(mediaDir, id);
+    // Another request may have finished with it since it was listed.
+    const draft = await stat(folder).catch(() => null);
+    if (draft && draft.mtime < subDays(now, 1)) {
+      await rm(folder, { recursive: true, force: true });
+    }
   }
 };
