@@ -1,0 +1,5 @@
+import { object } from 'yup';
+import { LANGUAGES } from '../model/language';
+import { choice } from './fields';
+
+export const streamQuery = object({ language: choice(LANGUAGES) });
