@@ -1,6 +1,7 @@
 import type { Tokens } from '@remanso/core/model/account';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { FileSaver } from './files';
 
 export interface TokenVault {
   /** Null means that nothing is stored. A failed read rejects. */
@@ -34,6 +35,7 @@ export interface Device {
   apiUrl: string;
   clock: Clock;
   vault: TokenVault;
+  files: FileSaver;
   crashes: CrashReports;
   Gradient: ComponentType<GradientProps>;
 }

@@ -1,0 +1,42 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { FileSaver } from '../types/files';
+
+const SCOPED_STORAGE_API = 29;
+
+const copyToDownloads = async (
+  path: string,
+  name: string,
+  mimeType: string,
+): Promise<void> => {
+  if (Number(Platform.Version) < SCOPED_STORAGE_API) {
+    await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.WRITE_EXTERNAL_STORAGE,
+    );
+  }
+  await BlobUtil.MediaCollection.copyToMediaStore(
+    { name, parentFolder: '', mimeType },
+    'Download',
+    path,
+  ).finally(() => BlobUtil.fs.unlink(path));
+};
+
+export const files: FileSaver = {
+  async save({ url, authorization, timeout, name, mimeType }) {
+    const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+    const reply = await BlobUtil.config({ path, timeout }).fetch('GET', url, {
+      Authorization: authorization,
+    });
+    const { status } = reply.info();
+    // The library writes a refusal's body to the file too.
+    if (status !== 200) {
+      return { status, data: await reply.text() };
+    }
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.presentOptionsMenu(path);
+    } else {
+      await copyToDownloads(path, name, mimeType);
+    }
+    return { status };
+  },
+};
