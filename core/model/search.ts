@@ -2,6 +2,7 @@ import type { Benefit, ContentCard, ContentType, Level } from './catalog';
 import type { Language, Localized } from './language';
 
 export const PAGE_SIZE = 20;
+export const MAX_PHRASE_LENGTH = 200;
 
 export const DURATION_BUCKETS = ['0-10', '11-30', '31-60', '61-90'] as const;
 export type DurationBucket = (typeof DURATION_BUCKETS)[number];
@@ -48,13 +49,14 @@ export interface ContentQuery extends Filters {
 /** A part of the typed phrase that was understood as a filter. */
 export interface PhrasePart {
   filter: FilterName | 'minutes' | 'area' | 'without';
+  /** An id or, for minutes, "20", "20–30", "≤20" or "≥20". */
   value: string;
   /** Where its words stand in `q`, so that the app can take them out. */
   start: number;
   end: number;
 }
 
-/** For each value, how many items choosing it in that filter would give. */
+/** For each value, how many items choosing it in that filter would give, if any. */
 export type FacetCounts = Record<FilterName, Record<string, number>>;
 
 export interface ContentPage {

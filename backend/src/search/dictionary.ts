@@ -1,0 +1,75 @@
+import { distance } from 'fastest-levenshtein';
+import { groupBy, sortedIndex } from 'lodash-es';
+
+/** Finds the keys of known words from a beginning or a misspelling. */
+export interface Dictionary {
+  startingWith(prefix: string): string[];
+  nearest(spelling: string): string[];
+}
+
+const typosAllowed = (length: number): number =>
+  Number(length >= 5) + Number(length >= 9);
+
+const lettersOf = (spelling: string): number => {
+  let letters = 0;
+  for (let at = 0; at < spelling.length; at++) {
+    letters |= 1 << spelling.charCodeAt(at);
+  }
+  return letters;
+};
+
+const hasThreeBits = (bits: number): boolean => {
+  const rest = bits & (bits - 1);
+  return (rest & (rest - 1)) !== 0;
+};
+
+const swapsOf = (text: string): string[] =>
+  Array.from(
+    text.slice(1),
+    (letter, at) => text.slice(0, at) + letter + text[at] + text.slice(at + 2),
+  );
+
+export const createDictionary = (keys: Map<string, string>): Dictionary => {
+  const sorted = [...keys.keys()].sort();
+  const byLength = groupBy(
+    sorted.map(text => ({ text, letters: lettersOf(text) })),
+    ({ text }) => text.length,
+  );
+  const keysOf = (spellings: string[]): string[] => [
+    ...new Set(spellings.map(spelling => keys.get(spelling)!)),
+  ];
+
+  const closest = (spelling: string): string[] => {
+    const own = lettersOf(spelling);
+    const byTypos: string[][] = [[], [], []];
+    for (let extra = -2; extra <= 2; extra++) {
+      const allowed = typosAllowed(spelling.length + Math.max(0, extra));
+      const candidates =
+        Math.abs(extra) <= allowed && byLength[spelling.length + extra];
+      for (const { text, letters } of candidates || []) {
+        // A typo gains or loses one letter at most, which rules out most words.
+        if (!hasThreeBits(own & ~letters) && !hasThreeBits(letters & ~own)) {
+          const typos = distance(spelling, text);
+          if (typos <= allowed) {
+            byTypos[typos]!.push(text);
+          }
+        }
+      }
+    }
+    return byTypos.find(found => found.length > 0) ?? [];
+  };
+
+  return {
+    startingWith: prefix =>
+      keysOf(
+        sorted.slice(
+          sortedIndex(sorted, prefix),
+          sortedIndex(sorted, `${prefix}~`),
+        ),
+      ),
+    nearest(spelling) {
+      const swapped = swapsOf(spelling).filter(text => keys.has(text));
+      return keysOf(swapped.length > 0 ? swapped : closest(spelling));
+    },
+  };
+};

@@ -1,0 +1,72 @@
+import type { Word } from '../vocabulary/spelling';
+import type { Name } from './glossary';
+import type { SearchIndex } from './searchIndex';
+
+/** A typed word, with the keys of the known words that it may stand for. */
+export interface Reading {
+  word: Word;
+  keys: string[];
+  /** It is only the beginning of a word. */
+  unfinished: boolean;
+}
+
+const SHORTEST_SOUND = 3;
+
+export const isNumber = ({ key }: Word): boolean => /^\d/.test(key);
+
+const read = (index: SearchIndex, word: Word, isLast: boolean): Reading => {
+  const { dictionary, glossary, titleWords } = index;
+  const { plain, key } = word;
+  const known = titleWords.has(key) || glossary.namesWith(key).length > 0;
+  if (/^\d/.test(plain) || (known && !isLast)) {
+    return { word, keys: [key], unfinished: false };
+  }
+  const completions = dictionary.startingWith(plain);
+  if (known) {
+    return { word, keys: [key, ...completions], unfinished: false };
+  }
+  if (completions.length > 0 || key.length < SHORTEST_SOUND) {
+    return { word, keys: completions, unfinished: true };
+  }
+  const bySound = dictionary.startingWith(key);
+  const near = dictionary.nearest(plain);
+  const guesses = [...bySound, ...near];
+  return {
+    word,
+    keys: guesses.length > 0 ? guesses : dictionary.nearest(key),
+    unfinished: bySound.length > 0 && near.length === 0,
+  };
+};
+
+/** The last word may still be growing, so it is completed even when it is known. */
+export const readingsOf = (index: SearchIndex, words: Word[]): Reading[] =>
+  words.map((word, at) => read(index, word, at === words.length - 1));
+
+/**
+ * For the first reading, the first two and so on, the names that hold them all
+ * in any order, each with the keys that are left of it.
+ */
+export const namesHolding = (
+  { glossary }: SearchIndex,
+  readings: Reading[],
+): Name[][] => {
+  const steps: Name[][] = [];
+  let names = ([] as Name[]).concat(
+    ...(readings[0]?.keys ?? []).map(glossary.namesWith),
+  );
+  for (const reading of readings) {
+    const holding: Name[] = [];
+    for (const { keys, concept } of names) {
+      const at = keys.findIndex(key => reading.keys.includes(key));
+      if (at >= 0) {
+        holding.push({ keys: keys.toSpliced(at, 1), concept });
+      }
+    }
+    if (holding.length === 0) {
+      break;
+    }
+    steps.push(holding);
+    names = holding;
+  }
+  return steps;
+};
