@@ -25,7 +25,6 @@ const readBatch = (db: Database, since: number, afterId: string) =>
       posterKey: contentItems.posterKey,
       isFree: contentItems.isFree,
       publishedAt: contentItems.publishedAt,
-      createdAt: contentItems.createdAt,
       withdrawn: sql<boolean>`withdrawn_at is not null`,
       termIds: sql<string[]>`to_json(array(
         select term_id from content_terms

@@ -25,7 +25,10 @@ interface Details extends Pick<
 }
 
 /** The parts of an item that are too large to keep in memory. */
-export const readDetails = async (db: Database, id: string): Promise<Details> => {
+export const readDetails = async (
+  db: Database,
+  id: string,
+): Promise<Details> => {
   const [row] = await db
     .select({
       description: {

@@ -22,7 +22,10 @@ const readableBodies = (
   const written = bodies.map(({ language }) => language);
   return Object.fromEntries(
     bodies
-      .filter(({ language }) => servedLanguage(written, language, member) === language)
+      .filter(
+        ({ language }) =>
+          servedLanguage(written, language, member) === language,
+      )
       .map(({ language, html }) => [language, html]),
   );
 };
@@ -57,6 +60,7 @@ export const readItem = async (
       timeline.map(({ poseId, startSec }) => ({ poseId, startSec })),
     ),
     bodyHtml,
-    lessons: card.lessonIds?.flatMap(lesson => catalog.card(lesson) ?? []) ?? [],
+    lessons:
+      card.lessonIds?.flatMap(lesson => catalog.card(lesson) ?? []) ?? [],
   };
 };

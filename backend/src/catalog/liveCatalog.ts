@@ -63,7 +63,9 @@ export const openCatalog = async ({
 
   let polling = Promise.resolve();
   const timer = setInterval(() => {
-    polling = refresh().catch(err => log.warn({ err }, 'catalog not refreshed'));
+    polling = refresh().catch(err =>
+      log.warn({ err }, 'catalog not refreshed'),
+    );
   }, POLL_MS);
 
   return {

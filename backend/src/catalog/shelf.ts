@@ -20,7 +20,10 @@ export interface Shelf {
 }
 
 /** A series lasts as long as its lessons, in the languages that they all have. */
-const withLessons = (card: ContentCard, lessons: ContentCard[]): ContentCard => {
+const withLessons = (
+  card: ContentCard,
+  lessons: ContentCard[],
+): ContentCard => {
   const shared = LANGUAGES.filter(language =>
     lessons.every(({ languages }) => languages.includes(language)),
   );
@@ -68,7 +71,10 @@ export const shelve = async (
     cards.set(card.id, card);
     if (!card.withdrawn) {
       listings.push(card === listing.card ? listing : { ...listing, card });
-      classCounts.set(card.teacherId, (classCounts.get(card.teacherId) ?? 0) + 1);
+      classCounts.set(
+        card.teacherId,
+        (classCounts.get(card.teacherId) ?? 0) + 1,
+      );
     }
   });
 
@@ -79,7 +85,8 @@ export const shelve = async (
       id: teacher.id,
       name: teacher.name,
       bio: { en: teacher.bioEn, es: teacher.bioEs },
-      photoUrl: teacher.photoKey && imageUrl(publicUrl, teacher.photoKey, 'card'),
+      photoUrl:
+        teacher.photoKey && imageUrl(publicUrl, teacher.photoKey, 'card'),
       classCount: classCounts.get(teacher.id) ?? 0,
     })),
     terms: [...stock.terms.values()],

@@ -58,7 +58,7 @@ const toListing = (row: ItemRow, names: Names, publicUrl: string): Listing => {
     },
     termIds: terms.map(({ id }) => id),
     publishedAt,
-    listedAt: Math.max(publishedAt, row.createdAt.getTime()),
+    listedAt: publishedAt,
   };
 };
 

@@ -89,9 +89,6 @@ export const contentItems = pgTable(
     certificateEnabled: boolean().notNull().default(false),
     publishedAt: moment().notNull(),
     withdrawnAt: moment(),
-    createdAt: moment()
-      .notNull()
-      .default(sql`clock_timestamp()`),
     /** The catalog revision that last changed it or any of its parts. */
     revision: integer().notNull(),
   },

@@ -28,10 +28,7 @@ const among = <T extends string>(
   refuse(`${name} must be one of: ${allowed.join(', ')}`);
 
 /** A list, separated by commas or given by repeating the parameter. */
-const listIn = (
-  parameters: Parameters,
-  name: string,
-): string[] | undefined => {
+const listIn = (parameters: Parameters, name: string): string[] | undefined => {
   const values = parameters[name]
     ?.toString()
     .split(',')

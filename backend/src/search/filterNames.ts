@@ -28,7 +28,8 @@ export const FILTER_VALUE_NAMES: {
     calm: 'calm|calma|calmar|calmante|tranquilidad',
     strength: 'strength|strengthen|strong|fuerza|fortalecer',
     focus: 'focus|concentration|enfoque|concentración',
-    sleep: 'sleep|better sleep|bedtime|insomnia|sueño|dormir|dormir mejor|insomnio',
+    sleep:
+      'sleep|better sleep|bedtime|insomnia|sueño|dormir|dormir mejor|insomnio',
     flexibility: 'flexibility|flexible|flexibilidad',
     mobility: 'mobility|movilidad',
     longevity: 'longevity|healthy ageing|healthy aging|longevidad',

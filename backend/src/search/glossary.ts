@@ -42,7 +42,9 @@ export const createGlossary = (concepts: Concept[]): Glossary => {
     for (const all of concept.names.map(wordsOf)) {
       const words = significant(all);
       const forms =
-        all.length > 1 ? [words, runTogether(words), runTogether(all)] : [words];
+        all.length > 1
+          ? [words, runTogether(words), runTogether(all)]
+          : [words];
       for (const form of forms) {
         const name = { keys: form.map(({ key }) => key), concept };
         name.keys.forEach(key => listUnder(byWord, key, name));

@@ -57,7 +57,9 @@ export class Postings<Key> {
   countIn(items: ItemSet, key: Key): number {
     return (
       this.sets.get(key)?.intersection_size(items) ??
-      this.lists.get(key)?.reduce((sum, at) => sum + Number(items.has(at)), 0) ??
+      this.lists
+        .get(key)
+        ?.reduce((sum, at) => sum + Number(items.has(at)), 0) ??
       0
     );
   }

@@ -37,11 +37,15 @@ export const candidatesOf = (
   );
   if (asOf && asOf !== index.asOf) {
     const limit = Date.parse(asOf);
-    listings.forEach(({ listedAt }, at) => listedAt > limit && items.remove(at));
+    listings.forEach(
+      ({ listedAt }, at) => listedAt > limit && items.remove(at),
+    );
   }
   if (without) {
     items.difference(
-      tagged.anyOf(without.flatMap((id): Tag[] => [`pose:${id}`, `family:${id}`])),
+      tagged.anyOf(
+        without.flatMap((id): Tag[] => [`pose:${id}`, `family:${id}`]),
+      ),
     );
   }
   return items;

@@ -70,7 +70,14 @@ const exclusion = (concepts: Concept[], words: Word[]): Clause | undefined => {
     value: tag.slice(tag.indexOf(':') + 1),
   }));
   return tags.length > 0
-    ? { role: 'excluded', words, tags, keys: asTyped(words), adjacent: true, chips }
+    ? {
+        role: 'excluded',
+        words,
+        tags,
+        keys: asTyped(words),
+        adjacent: true,
+        chips,
+      }
     : undefined;
 };
 
@@ -106,7 +113,8 @@ const readName: Reader = (index, readings, sentence) => {
   return {
     role: isGeneral ? 'optional' : 'required',
     words,
-    tags: isGeneral && !whole ? ['type:practice'] : concepts.map(({ tag }) => tag),
+    tags:
+      isGeneral && !whole ? ['type:practice'] : concepts.map(({ tag }) => tag),
     keys: exact
       ? asTyped(words)
       : readings.slice(0, length).map(({ keys }) => keys),
