@@ -61,7 +61,9 @@ describe('an item', () => {
       durationSec: 600,
       recordings: [{ language: 'en' }, { language: 'es', durationSec: 660 }],
       captionLanguages: ['es'],
-      timelines: { en: [{ startSec: 0 }, { poseId: 'savasana', startSec: 480 }] },
+      timelines: {
+        en: [{ startSec: 0 }, { poseId: 'savasana', startSec: 480 }],
+      },
       bodyHtml: null,
     });
     expect(JSON.stringify(body)).not.toMatch(/mediaKey|\.mp4/);
@@ -97,7 +99,9 @@ describe('an item', () => {
   it('keeps only its card once withdrawn', async () => {
     expect((await member.get('/content/gone')).status).toBe(404);
     expect(await ids('/content')).not.toContain('gone');
-    expect((await member.get('/cards?ids=gone,unknown,rest')).body.items).toMatchObject([
+    expect(
+      (await member.get('/cards?ids=gone,unknown,rest')).body.items,
+    ).toMatchObject([
       { title: { en: 'Title of gone' }, withdrawn: true },
       { id: 'rest' },
     ]);
@@ -168,7 +172,9 @@ describe('a second instance', () => {
         families: [],
       }),
     );
-    expect((await member.get('/vocabulary')).body.items).toEqual(other.shelf().terms);
+    expect((await member.get('/vocabulary')).body.items).toEqual(
+      other.shelf().terms,
+    );
     expect(await ids('/content?q=stand+tall')).toEqual(['flow']);
   });
 
@@ -178,7 +184,10 @@ describe('a second instance', () => {
        where datname = current_database() and application_name = 'second'`,
     );
     expect(dropped.rowCount).toBeGreaterThan(0);
-    await changeItem(backend, 'paid-text', { titleEn: 'Retitled', withdrawn: true });
+    await changeItem(backend, 'paid-text', {
+      titleEn: 'Retitled',
+      withdrawn: true,
+    });
     await expect
       .poll(() => other.card('paid-text'), SOON)
       .toMatchObject({ title: { en: 'Retitled' }, withdrawn: true });

@@ -25,6 +25,7 @@ const readBatch = (db: Database, since: number, afterId: string) =>
       posterKey: contentItems.posterKey,
       isFree: contentItems.isFree,
       publishedAt: contentItems.publishedAt,
+      revision: contentItems.revision,
       withdrawn: sql<boolean>`withdrawn_at is not null`,
       termIds: sql<string[]>`to_json(array(
         select term_id from content_terms

@@ -8,6 +8,7 @@ import type { Listing, Stock } from './stock';
 
 /** What members see of the catalog during one stretch of time. */
 export interface Shelf {
+  revision: number;
   /** Published and withdrawn items. */
   cards: Map<string, ContentCard>;
   /** Published items, newest first. */
@@ -79,6 +80,7 @@ export const shelve = async (
   });
 
   return {
+    revision: stock.revision,
     cards,
     listings: listings.sort(newestFirst),
     teachers: [...stock.teachers.values()].map(teacher => ({

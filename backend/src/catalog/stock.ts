@@ -16,8 +16,8 @@ export interface Listing {
   /** All of its tags, props and topics included. */
   termIds: string[];
   publishedAt: number;
-  /** When it first showed, which is later for an item that is backdated. */
-  listedAt: number;
+  /** The revision that added it, or that brought it back. */
+  addedIn: number;
 }
 
 /** A copy of one revision of the catalog, scheduled and withdrawn items included. */
@@ -26,7 +26,12 @@ export interface Stock extends Names {
   listings: Map<string, Listing>;
 }
 
-const toListing = (row: ItemRow, names: Names, publicUrl: string): Listing => {
+const toListing = (
+  row: ItemRow,
+  held: Listing | undefined,
+  names: Names,
+  publicUrl: string,
+): Listing => {
   // Ids come from the vocabulary, so that every item shares one copy of each.
   const terms = row.termIds.map(id => names.terms.get(id)!);
   const idsOf = (kind: TermKind): string[] =>
@@ -58,7 +63,7 @@ const toListing = (row: ItemRow, names: Names, publicUrl: string): Listing => {
     },
     termIds: terms.map(({ id }) => id),
     publishedAt,
-    listedAt: publishedAt,
+    addedIn: held && !held.card.withdrawn ? held.addedIn : row.revision,
   };
 };
 
@@ -77,7 +82,10 @@ export const readStock = (
       const listings = new Map(base?.listings);
       for await (const rows of changedItems(tx, base?.revision ?? -1)) {
         for (const row of rows) {
-          listings.set(row.id, toListing(row, names, publicUrl));
+          listings.set(
+            row.id,
+            toListing(row, listings.get(row.id), names, publicUrl),
+          );
         }
       }
       return { ...names, revision, listings };

@@ -6,14 +6,12 @@ import {
   SORTS,
   type ContentQuery,
 } from '@remanso/core/model/search';
-import { instant } from '@remanso/core/validation/fields';
 import { ValidationError } from 'yup';
 import type { Parser } from '../http/parse';
 
 type Parameters = Record<string, string | string[] | undefined>;
 
 const MAX_VALUES = 100;
-const asOfSchema = instant().label('asOf');
 
 const refuse = (message: string): never => {
   throw new ValidationError(message);
@@ -68,6 +66,9 @@ export const contentQuery: Parser<ContentQuery> = {
     if (!/^[1-9]\d{0,8}$/.test(page)) {
       refuse('page must be a whole number from 1');
     }
+    if (asOf && !/^\d+_-?\d+$/.test(asOf)) {
+      refuse('asOf must come from an earlier page');
+    }
     return {
       // Untrimmed, since the reply points into it.
       q: q && (parameters.q as string),
@@ -83,7 +84,7 @@ export const contentQuery: Parser<ContentQuery> = {
       facets: flag('facets'),
       sort: among('sort', one('sort') ?? 'relevance', SORTS),
       page: Number(page),
-      asOf: asOf && asOfSchema.validateSync(asOf),
+      asOf,
     };
   },
 };

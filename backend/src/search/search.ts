@@ -36,10 +36,12 @@ export const candidatesOf = (
     fresh ? countSince(listings, now - FRESH_MS) : listings.length,
   );
   if (asOf && asOf !== index.asOf) {
-    const limit = Date.parse(asOf);
-    listings.forEach(
-      ({ listedAt }, at) => listedAt > limit && items.remove(at),
-    );
+    const [revision, newest] = asOf.split('_').map(Number);
+    listings.forEach(({ addedIn, publishedAt }, position) => {
+      if (addedIn > revision! || publishedAt > newest!) {
+        items.remove(position);
+      }
+    });
   }
   if (without) {
     items.difference(

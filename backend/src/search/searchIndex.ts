@@ -12,6 +12,7 @@ import { Postings } from './postings';
 
 export interface SearchIndex {
   listings: Listing[];
+  /** The revision and the newest publication, which together say what it holds. */
   asOf: string;
   concepts: Concept[];
   glossary: Glossary;
@@ -65,7 +66,8 @@ export const buildIndex = async ({
   listings,
   terms,
   teachers,
-}: Pick<Shelf, 'listings' | 'terms' | 'teachers'>): Promise<SearchIndex> => {
+  revision,
+}: Shelf): Promise<SearchIndex> => {
   const concepts = conceptsOf(terms, teachers);
   const glossary = createGlossary(concepts);
   const termTags = new Map(terms.map(term => [term.id, tagsOfTerm(term)]));
@@ -75,7 +77,6 @@ export const buildIndex = async ({
   const wholeTitles = new Postings<string>(listings.length);
   const spellings = new Map<string, string>();
   const minutes = new Set<number>();
-  let latest = 0;
 
   const learn = ({ plain, key }: Word): void => {
     spellings.set(plain, key).set(key, key);
@@ -96,12 +97,12 @@ export const buildIndex = async ({
 
   glossary.words.forEach(learn);
   const phrases = await inTurns(listings, (listing, position) => {
-    const { card, termIds, listedAt } = listing;
+    const { card, termIds } = listing;
     const add = (tag: Tag): void => tagged.add(tag, position);
     filterTags(listing).forEach(add);
     termIds.forEach(id => termTags.get(id)!.forEach(add));
     minutes.add(wholeMinutes(card.durationSec));
-    latest = Math.max(latest, listedAt);
+
     return [card.title.en, card.title.es]
       .filter(title => title !== null)
       .map(title => addTitle(title, position));
@@ -109,7 +110,7 @@ export const buildIndex = async ({
 
   return {
     listings,
-    asOf: new Date(latest).toISOString(),
+    asOf: `${revision}_${listings[0]?.publishedAt ?? 0}`,
     concepts,
     glossary,
     dictionary: createDictionary(spellings),
