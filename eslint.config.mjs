@@ -1,5 +1,6 @@
 import reactNative from '@react-native/eslint-config/flat';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import globals from 'globals';
 import { importX } from 'eslint-plugin-import-x';
 
 const PRODUCT = ['./App.tsx', './index.js', './src', './core', './backend'];
@@ -58,7 +59,7 @@ export default [
   {
     files: ['{test,bench}/**/*.js'],
     languageOptions: {
-      globals: { Buffer: 'readonly', structuredClone: 'readonly' },
+      globals: { ...globals.node, ...globals.browser, ...globals.jest },
     },
   },
   {

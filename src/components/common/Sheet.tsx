@@ -1,5 +1,5 @@
 import { useEffect, useRef, type FC, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -31,6 +31,7 @@ export const Sheet: FC<Props> = ({
   const styles = useStyles();
   const { t } = useWords();
   const reducedMotion = useReducedMotion();
+  const maxHeight = useWindowDimensions().height * 0.86;
   const sheet = useRef<ActionSheetRef>(null);
   // The library keeps the handler that it had when the sheet opened.
   const onDismiss = useRef<() => void>(undefined);
@@ -56,27 +57,29 @@ export const Sheet: FC<Props> = ({
       containerStyle={styles.sheet}
       onClose={() => onDismiss.current?.()}
     >
-      <Row style={styles.header}>
-        <Fill>
-          <AppText role="heading" variant="section">
-            {title}
-          </AppText>
-        </Fill>
-        <IconButton
-          icon="close"
-          tone="muted"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={[styles.body, { maxHeight }]}>
+        <Row style={styles.header}>
+          <Fill>
+            <AppText role="heading" variant="section">
+              {title}
+            </AppText>
+          </Fill>
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
     </ActionSheet>
   );
 };
@@ -84,11 +87,11 @@ export const Sheet: FC<Props> = ({
 const useStyles = themedStyles(colors => ({
   sheet: {
     ...COLUMN,
-    maxHeight: '90%',
     borderTopLeftRadius: RADII.chip,
     borderTopRightRadius: RADII.chip,
     backgroundColor: colors.page,
   },
+  body: { flexShrink: 1 },
   header: {
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.chips,

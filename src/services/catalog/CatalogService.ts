@@ -58,9 +58,9 @@ export const CatalogService = api.injectEndpoints({
       query: () => '/vocabulary',
       transformResponse: ({ items }: List<Term>) => keyBy(items, 'id'),
     }),
-    teachers: build.query<List<Teacher>, void>({ query: () => '/teachers' }),
-    teacher: build.query<Teacher, string>({
-      query: id => `/teachers/${encodeURIComponent(id)}`,
+    teachers: build.query<Record<string, Teacher>, void>({
+      query: () => '/teachers',
+      transformResponse: ({ items }: List<Teacher>) => keyBy(items, 'id'),
     }),
   }),
 });
@@ -72,5 +72,4 @@ export const {
   useItemQuery,
   useCardsQuery,
   useTeachersQuery,
-  useTeacherQuery,
 } = CatalogService;

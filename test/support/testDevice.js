@@ -1,0 +1,19 @@
+import { systemClock } from '../../src/config/systemClock';
+
+export const memoryVault = (tokens = null) => ({
+  read: async () => tokens,
+  write: async next => {
+    tokens = next;
+  },
+  clear: async () => {
+    tokens = null;
+  },
+});
+
+export const createTestDevice = parts => ({
+  clock: systemClock,
+  vault: memoryVault({ accessToken: 'access', refreshToken: 'refresh' }),
+  crashes: { identify: () => {}, record: () => {} },
+  Gradient: ({ children }) => children,
+  ...parts,
+});
