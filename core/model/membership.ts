@@ -1,6 +1,8 @@
 export const PLANS = ['monthly', 'annual'] as const;
 export type Plan = (typeof PLANS)[number];
 
+export const TRIAL_DAYS = 7;
+
 export const MEMBERSHIP_STATUSES = [
   'none',
   'trial',
@@ -10,6 +12,9 @@ export const MEMBERSHIP_STATUSES = [
 ] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
+/** Stands for the store in a membership that the operator gave. */
+export const GRANTED = 'granted';
+
 export interface Entitlement {
   userId: string;
   status: MembershipStatus;
@@ -18,4 +23,13 @@ export interface Entitlement {
   /** When access ends: in grace, the end of the store's grace period. */
   expiresAt: string | null;
   journalUnlocked: boolean;
+  willRenew: boolean;
+  /** The name of the store that bills it, or `GRANTED`. */
+  store: string | null;
+}
+
+/** The operator's pages. Both are set wherever a store is. */
+export interface LegalLinks {
+  termsUrl: string | null;
+  privacyUrl: string | null;
 }

@@ -1,7 +1,11 @@
 import type { Settings } from '../settings';
+import type { Store } from './store';
 
-export interface MembershipAdapters {}
+export interface MembershipAdapters {
+  /** The stores whose receipts count, by the name that the app sends. */
+  stores: Map<string, Store>;
+}
 
 export const membershipAdapters = (
   _settings: Settings,
-): MembershipAdapters => ({});
+): MembershipAdapters => ({ stores: new Map() });

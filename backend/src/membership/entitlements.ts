@@ -1,30 +1,59 @@
-import type { Entitlement } from '@remanso/core/model/membership';
+import { TRIAL_DAYS, type Entitlement } from '@remanso/core/model/membership';
 import { isMember } from '@remanso/core/rules/access';
-import { desc, eq } from 'drizzle-orm';
+import { addHours } from 'date-fns';
+import { and, eq, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { maxBy, memoize } from 'lodash-es';
 import type { Context } from '../context';
+import type { Database } from '../db/connect';
+import { standingOf } from './standing';
 import { subscriptions } from './tables';
 
 type Reader = Pick<Context, 'db' | 'now'>;
 
+const successors = alias(subscriptions, 'successors');
+
+// Every gated request asks this, so it is built once for each pool or transaction.
+const subscriptionsQuery = memoize((db: Database) =>
+  db
+    .select()
+    .from(subscriptions)
+    .where(
+      and(
+        eq(subscriptions.userId, sql.placeholder('userId')),
+        notExists(
+          db
+            .select({ id: successors.id })
+            .from(successors)
+            .where(eq(successors.replaces, subscriptions.purchaseId)),
+        ),
+      ),
+    )
+    .prepare('subscriptions_of_user'),
+);
+subscriptionsQuery.cache = new WeakMap();
+
+/** Of several subscriptions, the one that lasts longest speaks for the account. */
 export const entitlementOf = async (
   { db, now }: Reader,
   userId: string,
 ): Promise<Entitlement> => {
-  const [row] = await db
-    .select()
-    .from(subscriptions)
-    .where(eq(subscriptions.userId, userId))
-    .orderBy(desc(subscriptions.expiresAt));
-  const expiresAt = row?.expiresAt.toISOString() ?? null;
-  const status = row?.status ?? 'none';
-  const member = isMember({ status, expiresAt }, now().getTime());
+  const rows = await subscriptionsQuery(db).execute({ userId });
+  const all = rows.map(row => ({ ...row, ...standingOf(row, now()) }));
+  const live = all.filter(({ status }) => status !== 'expired');
+  const longest = maxBy(all, 'expiresAt');
   return {
     userId,
-    status: row && !member ? 'expired' : status,
-    plan: row?.plan ?? null,
-    trialEndsAt: row?.trialEndsAt?.toISOString() ?? null,
-    expiresAt,
-    journalUnlocked: member && row?.plan === 'annual',
+    status: longest?.status ?? 'none',
+    plan: longest?.plan ?? null,
+    trialEndsAt:
+      longest?.state === 'trial'
+        ? addHours(longest.startedAt, TRIAL_DAYS * 24).toISOString()
+        : null,
+    expiresAt: longest?.expiresAt.toISOString() ?? null,
+    journalUnlocked: live.some(({ plan }) => plan === 'annual'),
+    willRenew: !!longest?.willRenew && longest.status !== 'expired',
+    store: longest?.store ?? null,
   };
 };
 
