@@ -1,3 +1,9 @@
+import type { ContentCard } from '../model/catalog';
+import { isLocked } from './access';
+
+export const isPlayable = (card: ContentCard, member: boolean): boolean =>
+  card.recordings.length > 0 && !card.withdrawn && !isLocked(card, member);
+
 export const COMPLETE_PERCENT = 95;
 
 export const isComplete = (percent: number): boolean =>
@@ -20,6 +26,10 @@ export const resumeAt = (progress?: {
   percent: number;
 }): number =>
   progress && !isComplete(progress.percent) ? progress.positionSec : 0;
+
+/** A signed URL outlasts its recording by half an hour, for pauses. */
+export const urlLifeSec = (durationSec: number): number =>
+  durationSec + 30 * 60;
 
 /** Such as 8:04, or 1:08:04. */
 export const clockTime = (seconds: number): string =>

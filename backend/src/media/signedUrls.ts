@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { keyFor } from '../auth/keys';
 import type { Context } from '../context';
@@ -23,8 +24,12 @@ export const createSignedUrls = ({ settings, now }: Context): SignedUrls => {
   return {
     // The token is in the path, so that HLS segments inherit it.
     sign(mediaKey, expiresAt) {
-      const exp = Math.ceil(expiresAt.getTime() / 1000);
-      const token = sign({ sub: assetOf(mediaKey), exp });
+      const token = sign({
+        sub: assetOf(mediaKey),
+        exp: Math.ceil(expiresAt.getTime() / 1000),
+        // No two are alike, so no cache answers a retry with what just failed.
+        jti: randomBytes(6).toString('base64url'),
+      });
       return `${settings.PUBLIC_URL}/media/${token}/${encodeURI(mediaKey)}`;
     },
     opens(token, asset) {

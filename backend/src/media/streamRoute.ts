@@ -1,6 +1,7 @@
 import type { Stream } from '@remanso/core/model/playback';
 import { isLocked } from '@remanso/core/rules/access';
 import { servedLanguage } from '@remanso/core/rules/language';
+import { urlLifeSec } from '@remanso/core/rules/playback';
 import { slugParams } from '@remanso/core/validation/fields';
 import { streamQuery } from '@remanso/core/validation/playback';
 import { addSeconds } from 'date-fns';
@@ -11,9 +12,6 @@ import { noteDelivery } from '../learning/deliveries';
 import { hasMembership } from '../membership/entitlements';
 import { chosenLanguage, findRecording } from './queries';
 import type { SignedUrls } from './signedUrls';
-
-/** How much longer than its recording a URL lasts, for pauses. */
-const SPARE_SEC = 30 * 60;
 
 export const streamRoute = (context: Context, urls: SignedUrls): Route =>
   route({
@@ -45,7 +43,7 @@ export const streamRoute = (context: Context, urls: SignedUrls): Route =>
       await noteDelivery(db, userId, id);
 
       const { kind, durationSec, mediaKey } = recording;
-      const expiresAt = addSeconds(now(), durationSec + SPARE_SEC);
+      const expiresAt = addSeconds(now(), urlLifeSec(durationSec));
       return {
         url: urls.sign(mediaKey, expiresAt),
         expiresAt: expiresAt.toISOString(),
