@@ -11,6 +11,7 @@ export const createApp = (context: Context, routes: Route[]): Express => {
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
+  app.set('trust proxy', context.settings.PROXY_HOPS);
   app.use(
     requestLog(context.log),
     xContentTypeOptions(),

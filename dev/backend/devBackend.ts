@@ -51,7 +51,7 @@ export const startDevBackend = async ({
     ...env,
   });
   const real = realAdapters(settings, createLog('error'));
-  const localSignIn = await createLocalSignIn(inbox);
+  const localSignIn = createLocalSignIn(inbox, url);
   const { context, close } = await openBackend(settings, {
     ...real,
     ...localSignIn.adapters,

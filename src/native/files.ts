@@ -4,7 +4,7 @@ import type { FileSaver } from '../types/files';
 
 const SCOPED_STORAGE_API = 29;
 
-const copyToDownloads = async (
+export const copyToDownloads = async (
   path: string,
   name: string,
   mimeType: string,

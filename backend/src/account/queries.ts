@@ -34,13 +34,23 @@ export const readAccount = async (
   return { user, entitlement };
 };
 
+export const findUser = async (
+  db: Database,
+  email: string,
+): Promise<User | undefined> => {
+  const [row] = await db.select().from(users).where(eq(users.email, email));
+  return row && toUser(row);
+};
+
+/** `firstProfile` fills a new account, and never changes a known one. */
 export const findOrCreateUser = async (
   db: Database,
   email: string,
+  firstProfile: ProfileChange = {},
 ): Promise<User> => {
   const [row] = await db
     .insert(users)
-    .values({ email })
+    .values({ email, ...firstProfile })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning();
   return toUser(row);
@@ -55,4 +65,12 @@ export const changeProfile = async (
     .update(users)
     .set({ ...change, onboarded: true })
     .where(eq(users.id, userId));
+};
+
+export const setPhone = async (
+  db: Database,
+  userId: string,
+  phone: string | null,
+): Promise<void> => {
+  await db.update(users).set({ phone }).where(eq(users.id, userId));
 };

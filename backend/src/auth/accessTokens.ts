@@ -1,8 +1,8 @@
-import { createSigner, createVerifier } from 'fast-jwt';
+import { addMinutes } from 'date-fns';
 import { Refusal } from '../http/Refusal';
-import { keyFor } from './keys';
+import { signedClaims } from './signedClaims';
 
-const LIFE_SEC = 15 * 60;
+const LIFE_MIN = 15;
 
 export interface Caller {
   userId: string;
@@ -15,38 +15,20 @@ export interface AccessTokens {
   read(token: string): Caller;
 }
 
-interface Claims {
-  sub: string;
-  sid: string;
-  exp: number;
-}
-
 export const createAccessTokens = (
   secret: string,
   now: () => Date,
 ): AccessTokens => {
-  const key = keyFor(secret, 'access-token');
-  const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-  });
-  const nowSec = (): number => Math.floor(now().getTime() / 1000);
-  const claimsOf = (token: string): Claims | undefined => {
-    try {
-      return verify(token);
-    } catch {
-      return undefined;
-    }
-  };
-
+  const tokens = signedClaims<{ sub: string; sid: string }>(
+    secret,
+    'access-token',
+  );
   return {
     issue: ({ userId, signInId }) =>
-      sign({ sub: userId, sid: signInId, exp: nowSec() + LIFE_SEC }),
+      tokens.sign({ sub: userId, sid: signInId }, addMinutes(now(), LIFE_MIN)),
     read(token) {
-      const claims = claimsOf(token);
-      if (!claims || claims.exp <= nowSec()) {
+      const claims = tokens.read(token, now());
+      if (!claims) {
         throw new Refusal('unauthorized');
       }
       return { userId: claims.sub, signInId: claims.sid };

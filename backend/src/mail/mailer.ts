@@ -1,4 +1,8 @@
 import { createTransport } from 'nodemailer';
+import pTimeout from 'p-timeout';
+
+// Well inside the 15 s that the app waits for an answer.
+const DEADLINE_MS = 8000;
 
 export interface Mail {
   to: string;
@@ -15,7 +19,18 @@ export const createSmtpMailer = (url: string, from: string): Mailer => {
   const transport = createTransport(url, { from });
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      await pTimeout(transport.sendMail(mail), { milliseconds: DEADLINE_MS });
     },
   };
 };
+
+interface SmtpError extends Error {
+  command?: string;
+  responseCode?: number;
+}
+
+/** The server turned the address down for good, so trying again is no use. */
+export const isAddressRefused = ({
+  command,
+  responseCode = 0,
+}: SmtpError): boolean => command === 'RCPT TO' && responseCode >= 500;
