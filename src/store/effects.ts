@@ -1,10 +1,12 @@
 import { followMembership } from './account/followMembership';
 import { keepVocabulary } from './catalog/keepVocabulary';
 import { followConnection } from './connection/followConnection';
+import { keepPracticeSynced } from './practice/keepPracticeSynced';
 import type { Effect } from './types';
 
 export const EFFECTS: Effect[] = [
   followConnection,
   followMembership,
   keepVocabulary,
+  keepPracticeSynced,
 ];

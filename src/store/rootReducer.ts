@@ -2,5 +2,11 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { accountSlice } from './account/accountSlice';
 import { cardsSlice } from './catalog/cardsSlice';
+import { practiceSlice } from './practice/practiceSlice';
 
-export const rootReducer = combineSlices(api, accountSlice, cardsSlice);
+export const rootReducer = combineSlices(
+  api,
+  accountSlice,
+  cardsSlice,
+  practiceSlice,
+);
