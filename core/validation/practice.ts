@@ -5,7 +5,7 @@ import { choice, instant, slug, text } from './fields';
 const MAX_RECORDS = 1000;
 const MAX_SECONDS = 24 * 60 * 60;
 
-const localDate = (): StringSchema =>
+export const localDate = (): StringSchema =>
   string().test(
     'date',
     '${path} must be a date such as 2027-01-07',

@@ -33,7 +33,7 @@ const cardOf = ({ catalog }: Arrival, contentId: string): ContentCard => {
 const capped = ({ now }: Arrival, stamp: string): string =>
   stamp < now ? stamp : now;
 
-const dateIn = (timeZone: string, time: string): LocalDate | undefined =>
+export const dateIn = (timeZone: string, time: string): LocalDate | undefined =>
   // The library keeps a formatter for each spelling of a zone.
   addMinutes(time, tzOffset(timeZone.toLowerCase(), new Date(time)))
     .toJSON()
