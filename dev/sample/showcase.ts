@@ -13,7 +13,6 @@ export const SHOWCASE = {
   englishOnlyFlow: {
     id: 'english-only-flow',
     title: 'Harbour Light Flow',
-    titleEs: 'Flujo a la luz del puerto',
   },
   hlsFlow: {
     id: 'hls-flow',
