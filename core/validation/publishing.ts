@@ -10,7 +10,8 @@ import { choice, instant, setOf, slug, text } from './fields';
 
 // In each change, a field that is absent stays as it is, and null clears it.
 
-const name = () => text(120).min(1);
+const name = () =>
+  text(120).matches(/[\p{L}\p{N}]/u, '${path} must hold a name');
 const mediaKey = () => text(300).nullable();
 
 /** Terms, each by its id or any of its names. */

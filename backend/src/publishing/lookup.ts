@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
-import { memoize, minBy } from 'lodash-es';
+import { memoize, minBy, once } from 'lodash-es';
+import { nameKey } from '../vocabulary/spelling';
 
 /** A name without its case, accents, spaces and punctuation. */
 export const plainName = (name: string): string =>
@@ -14,16 +15,22 @@ export interface Lookup<T> {
   unknown(name: string): string;
 }
 
-/** Finds things by any of their names. Of two that share one, the earlier wins. */
+/** Finds things by any spelling of their names. Of two that share one, the earlier wins. */
 export const createLookup = <T>(
   noun: string,
   entries: (readonly [name: string, value: T])[],
 ): Lookup<T> => {
-  const byName = new Map(
-    entries.toReversed().map(entry => [plainName(entry[0]), entry]),
-  );
+  const indexBy = (
+    keyOf: (name: string) => string,
+  ): Map<string, (typeof entries)[number]> =>
+    new Map(entries.toReversed().map(entry => [keyOf(entry[0]), entry]));
+  const byName = indexBy(plainName);
+  const bySound = once(() => indexBy(nameKey));
   return {
-    find: memoize((name: string) => byName.get(plainName(name))?.[1]),
+    find: memoize(
+      (name: string) =>
+        (byName.get(plainName(name)) ?? bySound().get(nameKey(name)))?.[1],
+    ),
     unknown: memoize((name: string) => {
       const typed = plainName(name);
       const nearest = minBy([...byName], ([known]) => distance(typed, known));

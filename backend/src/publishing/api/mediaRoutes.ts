@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
 import { findMedia } from '../media/store';
 import { finishUpload, receiveFile } from '../media/uploads';
+import { isOnDisk } from '../media/volume';
 
 export const editorMediaRoutes = (context: Context): Route[] => [
   route({
@@ -16,9 +17,14 @@ export const editorMediaRoutes = (context: Context): Route[] => [
     access: 'editor',
     body: mediaKeysSchema,
     bodyLimit: '1mb',
-    handle: async ({ body }) => ({
-      items: await findMedia(context.db, body.keys),
-    }),
+    async handle({ body }) {
+      const known = await findMedia(context.db, body.keys);
+      return {
+        items: known.filter(media =>
+          isOnDisk(context.settings.MEDIA_DIR, media),
+        ),
+      };
+    },
   }),
   route({
     method: 'put',

@@ -1,5 +1,6 @@
 import type { ContentType } from '@remanso/core/model/catalog';
 import type { ItemRecord } from '@remanso/core/validation/publishing';
+import { clockTime } from '../clock';
 import { EDITIONS, type Edition } from './editions';
 import { checkMedia, ITEM_MEDIA_FIELDS, type MediaByKey } from './mediaFields';
 import type { Complain } from './plan';
@@ -27,9 +28,6 @@ const PARTS_OF: Record<ContentType, [Part, ...Part[]]> = {
   challenge: [LESSONS],
   docuseries: [RECORDING, LESSONS],
 };
-
-const spoken = (seconds: number): string =>
-  `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 
 const checkParts = (item: ItemRecord, complain: Complain): void => {
   const filled = ({ fields }: Part): string | undefined =>
@@ -67,7 +65,7 @@ const checkEdition = (
   }
   const shared = starts.find((start, at) => start === starts[at - 1]);
   if (shared !== undefined) {
-    complain(edition.timeline, `two poses start at ${spoken(shared)}`);
+    complain(edition.timeline, `two poses start at ${clockTime(shared)}`);
   }
   const length = key && media.get(key)?.durationSec;
   if (!length) {
@@ -77,7 +75,7 @@ const checkEdition = (
   if (late) {
     complain(
       edition.timeline,
-      `a pose starts at ${spoken(late)}, but the recording runs ${spoken(length)}`,
+      `a pose starts at ${clockTime(late)}, but the recording runs ${clockTime(length)}`,
     );
   }
   if (
@@ -86,7 +84,7 @@ const checkEdition = (
   ) {
     complain(
       edition.media,
-      `a practice runs 3 to 90 minutes, and this recording runs ${spoken(length)}`,
+      `a practice runs 3 to 90 minutes, and this recording runs ${clockTime(length)}`,
     );
   }
 };

@@ -21,7 +21,7 @@ import {
   type Tag,
   type TagField,
 } from './tags';
-import { teacherFinder } from './teachers';
+import { teacherFinder } from './teacherNames';
 
 /** What is stored of all that a publication touches, by id. */
 export interface Known {

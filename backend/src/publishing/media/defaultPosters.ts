@@ -1,8 +1,5 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Benefit } from '@remanso/core/model/catalog';
-import { imagePath } from '../../media/images';
-import { writeThroughDraft } from './drafts';
+import { isOnDisk, writeThroughDraft } from './volume';
 import { writeImageSizes } from './images';
 
 type Mood = Benefit | 'plain';
@@ -56,7 +53,7 @@ export const drawDefaultPosters = async (
   items: Item[],
 ): Promise<void> => {
   for (const mood of new Set(items.map(moodOf))) {
-    if (!existsSync(join(mediaDir, imagePath(PREFIX + mood, 'hero')))) {
+    if (!isOnDisk(mediaDir, { key: PREFIX + mood, kind: 'image' })) {
       await writeThroughDraft(mediaDir, PREFIX + mood, target =>
         writeImageSizes(Buffer.from(drawing(COLOURS[mood])), target),
       );

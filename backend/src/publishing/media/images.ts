@@ -17,7 +17,7 @@ export const writeImageSizes = async (
         fit: 'inside',
         withoutEnlargement: true,
       })
-      .webp()
+      .webp({ effort: 2 })
       .toFile(join(draft, size));
     await rename(join(draft, size), join(mediaDir, imagePath(key, size)));
   }

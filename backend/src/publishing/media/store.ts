@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/connect';
 import { storedMedia } from '../tables';
-import { writeThroughDraft } from './drafts';
+import { isOnDisk, writeThroughDraft } from './volume';
 import { HANDLERS, inspectMedia } from './inspect';
 
 export const findMedia = (db: Database, keys: string[]): Promise<Media[]> =>
@@ -18,12 +18,11 @@ export const storeMedia = async (
 ): Promise<Media> => {
   const inspected = await inspectMedia(use, path);
   const media = pick(inspected, 'key', 'kind', 'durationSec');
-  const [known] = await findMedia(db, [media.key]);
-  if (!known) {
+  if (!isOnDisk(settings.MEDIA_DIR, media)) {
     await writeThroughDraft(settings.MEDIA_DIR, media.key, target =>
       HANDLERS[use].write(inspected, target),
     );
-    await db.insert(storedMedia).values(media).onConflictDoNothing();
   }
+  await db.insert(storedMedia).values(media).onConflictDoNothing();
   return media;
 };

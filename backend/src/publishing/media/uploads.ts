@@ -6,7 +6,7 @@ import type { Media, MediaUse } from '@remanso/core/model/publishing';
 import type { Request } from 'express';
 import type { Context } from '../../context';
 import { Refusal } from '../../http/Refusal';
-import { clearAbandonedDrafts, draftFolder } from './drafts';
+import { clearAbandonedDrafts, draftFolder } from './volume';
 import { storeMedia } from './store';
 
 const MAX_FILE_GB = 50;

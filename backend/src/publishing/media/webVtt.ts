@@ -1,16 +1,12 @@
+import { clockSeconds } from '../clock';
 import { unusable } from './source';
 
 const TIME = String.raw`(?:\d{1,2}:)?\d{1,2}:\d{1,2}(?:[.,]\d{1,3})?`;
 const TIMING = new RegExp(String.raw`^\s*(${TIME})\s*-->\s*(${TIME})(\s|$)`);
 const MEANT_AS_TIMING = /^\s*-?\d+:\d\S*\s*-+\s?>/;
 
-const webVttTime = (time: string): string => {
-  const seconds = time
-    .replace(',', '.')
-    .split(':')
-    .reduce((sum, part) => sum * 60 + Number(part), 0);
-  return new Date(Math.round(seconds * 1000)).toISOString().slice(11, 23);
-};
+const webVttTime = (time: string): string =>
+  new Date(Math.round(clockSeconds(time) * 1000)).toISOString().slice(11, 23);
 
 /** Of the lines between two timings, those that are the first cue's words. */
 const wordsOf = (lines: string[], isSrt: boolean): string[] => {

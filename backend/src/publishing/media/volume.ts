@@ -1,10 +1,19 @@
+import { existsSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { subDays } from 'date-fns';
+import type { Media } from '@remanso/core/model/publishing';
+import { subDays } from 'date-fns/subDays';
+import { imagePath } from '../../media/images';
 import type { Target } from './source';
 
 const FOLDERS = ['recordings', 'images', 'captions'];
+
+export const isOnDisk = (
+  mediaDir: string,
+  { key, kind }: Pick<Media, 'key' | 'kind'>,
+): boolean =>
+  existsSync(join(mediaDir, kind === 'image' ? imagePath(key, 'hero') : key));
 
 /** Unfinished work lies on the media volume, so that finishing is a rename. */
 export const draftFolder = (mediaDir: string, id: string): string =>

@@ -1,0 +1,66 @@
+import type { ErrorBody } from '@remanso/core/errors/codes';
+import type { List } from '@remanso/core/model/catalog';
+import type { Difference, Media } from '@remanso/core/model/publishing';
+import type { Publication } from '@remanso/core/validation/publishing';
+import axios, {
+  type AxiosError,
+  type AxiosRequestConfig,
+  type Method,
+} from 'axios';
+import { Refusal } from '../src/http/Refusal';
+
+const {
+  EDITOR_KEY,
+  PORT = '4000',
+  PUBLIC_URL = `http://localhost:${PORT}`,
+} = process.env;
+
+const explain = ({ response, code }: AxiosError<Partial<ErrorBody>>): Error => {
+  const refusal = response?.data?.error;
+  if (refusal?.code) {
+    return new Refusal(refusal.code, refusal.message, refusal.details);
+  }
+  return new Error(
+    response
+      ? `${PUBLIC_URL} answered ${response.status} ${response.statusText}. Check PUBLIC_URL, and any proxy's limits.`
+      : `The backend at ${PUBLIC_URL} cannot be reached (${code}). Check PUBLIC_URL, then run this again.`,
+  );
+};
+
+export const call = async <T = void>(
+  method: Method,
+  path: string,
+  data?: unknown,
+  { headers, ...config }: AxiosRequestConfig = {},
+): Promise<T> => {
+  if (!EDITOR_KEY) {
+    throw new Error('Set EDITOR_KEY to the backend’s editor key.');
+  }
+  const reply = await axios<T>({
+    method,
+    baseURL: PUBLIC_URL,
+    url: `/editor/${path}`,
+    data,
+    headers: { ...headers, Authorization: `Bearer ${EDITOR_KEY.trim()}` },
+    // To follow a redirect, axios would hold a whole upload in memory.
+    maxRedirects: 0,
+    ...config,
+  }).catch(error => {
+    throw explain(error);
+  });
+  return reply.data;
+};
+
+export const pathTo = (...parts: string[]): string =>
+  parts.map(encodeURIComponent).join('/');
+
+export const fetchList = async <T>(
+  path: string,
+  params?: object,
+): Promise<T[]> =>
+  (await call<List<T>>('get', path, undefined, { params })).items;
+
+export const sendPublication = async (
+  request: Publication & { dryRun?: boolean; media?: Media[] },
+): Promise<Difference[]> =>
+  (await call<List<Difference>>('post', 'catalog', request)).items;
