@@ -5,7 +5,7 @@ import type { Term, TermKind } from '@remanso/core/model/vocabulary';
 import { namesOf } from '../vocabulary/spelling';
 import { FILTER_VALUE_NAMES } from './filterNames';
 
-export type TagKind = TermKind | FilterName | 'minutes';
+export type TagKind = TermKind | FilterName | 'minutes' | 'format' | 'access';
 
 /** One fact about an item, such as `pose:savasana` or `level:beginner`. */
 export type Tag = `${TagKind}:${string}`;

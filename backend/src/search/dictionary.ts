@@ -1,14 +1,24 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy, sortedIndex } from 'lodash-es';
+import { groupBy, minBy, sortedIndex, uniq } from 'lodash-es';
 
 /** Finds the keys of known words from a beginning or a misspelling. */
 export interface Dictionary {
   startingWith(prefix: string): string[];
-  nearest(spelling: string): string[];
+  /** The likeliest words behind a misspelling, given as it was typed and as it sounds. */
+nearest(spellings: string[]): string[];
 }
+
+interface Guess { text: string; cost: number }
 
 const typosAllowed = (length: number): number =>
   Number(length >= 5) + Number(length >= 9);
+
+const consonantsOf = (text: string): string => text.replace(/[aeiou]/g, '');
+
+/** Breaks ties: people mistake vowels most and first letters least. */
+const oddness = (typed: string, meant: string): number =>
+  Number(typed[0] !== meant[0]) / 2 +
+  Number(consonantsOf(typed) !== consonantsOf(meant)) / 4;
 
 const lettersOf = (spelling: string): number => {
   let letters = 0;
@@ -39,9 +49,11 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
     ...new Set(spellings.map(spelling => keys.get(spelling)!)),
   ];
 
-  const closest = (spelling: string): string[] => {
+  const guessesFor = (spelling: string): Guess[] => {
+    const guesses = swapsOf(spelling)
+      .filter(text => keys.has(text))
+      .map(text => ({ text, cost: 1 }));
     const own = lettersOf(spelling);
-    const byTypos: string[][] = [[], [], []];
     for (let extra = -2; extra <= 2; extra++) {
       const allowed = typosAllowed(spelling.length + Math.max(0, extra));
       const candidates =
@@ -51,12 +63,12 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
         if (!hasThreeBits(own & ~letters) && !hasThreeBits(letters & ~own)) {
           const typos = distance(spelling, text);
           if (typos <= allowed) {
-            byTypos[typos]!.push(text);
+            guesses.push({ text, cost: typos + oddness(spelling, text) });
           }
         }
       }
     }
-    return byTypos.find(found => found.length > 0) ?? [];
+    return guesses;
   };
 
   return {
@@ -67,9 +79,12 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
           sortedIndex(sorted, `${prefix}~`),
         ),
       ),
-    nearest(spelling) {
-      const swapped = swapsOf(spelling).filter(text => keys.has(text));
-      return keysOf(swapped.length > 0 ? swapped : closest(spelling));
+    nearest(spellings) {
+      const guesses = uniq(spellings).flatMap(guessesFor);
+      const least = minBy(guesses, 'cost')?.cost;
+      return keysOf(
+        guesses.filter(({ cost }) => cost === least).map(({ text }) => text),
+      );
     },
   };
 };

@@ -1,5 +1,4 @@
-import {
-  joinedKey,
+import { isNumber, joinedKey,
   significant,
   wordsOf,
   type Word,
@@ -29,9 +28,10 @@ export interface Glossary {
 }
 
 const LONGEST_NAME = 6;
+const NEXT_NUMERALS: unknown[] = ['ii', 'iii', 'b'];
 
 const runTogether = (words: Word[]): Word[] =>
-  wordsOf(words.map(({ plain }) => plain).join(''));
+  wordsOf(words.map(word => (isNumber(word) ? ` ${word.key}` : word.plain)).join(''));
 
 export const createGlossary = (concepts: Concept[]): Glossary => {
   const known: Word[] = [];
@@ -87,4 +87,22 @@ export const meant = (
   return length === 1 && EVERYDAY_NAMES.has(first.plain)
     ? concepts.filter(concept => !isPose(concept))
     : concepts;
+};
+
+/** The concepts that a title names, each by the longest name that fits. */
+export const namedIn = (sentence: Word[], glossary: Glossary): Concept[] => {
+  const named: Concept[] = [];
+  let words = significant(sentence);
+  while (words.length > 0) {
+    const mention = glossary.opening(words);
+    if (mention) {
+      named.push(...meant(mention, words[0]!, sentence));
+    }
+    const length = mention?.length ?? 1;
+    // "Warrior I and II" goes on as "Warrior II".
+    const goesOn =
+      NEXT_NUMERALS.includes(words[length]?.plain) && isNumber(words[length - 1]!);
+    words = goesOn ? words.toSpliced(length - 1, 1) : words.slice(length);
+  }
+  return named;
 };

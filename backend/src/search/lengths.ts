@@ -11,15 +11,21 @@ export interface Length {
   wordCount: number;
 }
 
-const LENGTH = new RegExp(
-  '^(?:(?<under>under|less than|up|max|menos|hasta|maximo) ' +
-    '|(?<over>over|more than|least|mas) ' +
-    '|(?:about|around|unos) ' +
-    '|(?:(?:between|entre) )?(?<from>\\d+) (?=\\d))?' +
-    '(?:(?<minutes>\\d+) m(?:in?|inut?)?|(?:(?<hours>\\d+|half|media) )?hour|(?<h>\\d) h)\\b',
-);
+const BOUND =
+  '(?<under>under|less than|up|max|menos|hasta|maximo)' +
+  '|(?<over>over|more than|least|mas)' +
+  '|about|around|unos' +
+  '|(between |entre )?(?<from>\\d+)(?= \\d+ m)';
+const AMOUNT =
+  '(?<minutes>\\d0 5|\\d+) m(in?|inut?)?' +
+  '|(?<hours>\\d( 5)?|half|media) h(our)?|hour';
+const LENGTH = new RegExp(`^((${BOUND}) )??(${AMOUNT})\\b`);
 
-const hoursIn = (amount = '1'): number => Number(amount) || 0.5;
+/** "Forty five" and "1.5" each arrive as two numbers. */
+const amountOf = (minutes: string | undefined, hours = '1'): number =>
+  minutes
+    ? Number(minutes.replace('0 ', ''))
+    : (Number(hours.replace(' ', '.')) || 0.5) * 60;
 
 /** Reads "20 min", "20-30 minutes", "menos de 15 min" or "half an hour". */
 export const openingLength = (words: Word[]): Length | undefined => {
@@ -29,8 +35,8 @@ export const openingLength = (words: Word[]): Length | undefined => {
   if (!match) {
     return undefined;
   }
-  const { under, over, from, minutes, hours, h } = match.groups!;
-  const amount = minutes ? Number(minutes) : hoursIn(hours ?? h) * 60;
+  const { under, over, from, minutes, hours } = match.groups!;
+  const amount = amountOf(minutes, hours);
   const wordCount = match[0].split(' ').length;
   if (under) {
     return { label: `≤${amount}`, from: 0, to: amount, wordCount };

@@ -1,7 +1,8 @@
 import type { Word } from '../vocabulary/spelling';
+import { asTyped, type Clause } from './clause';
 import type { ItemSet } from './postings';
 import { phraseOf, type SearchIndex } from './searchIndex';
-import type { Clause } from './understand';
+
 
 export interface Matches {
   items: ItemSet;
@@ -68,7 +69,7 @@ export const match = (
   const words = clauses.flatMap(clause => clause.words);
   const missed = titledWith(
     index,
-    words.map(({ key }) => [key]),
+    asTyped(words)
   )
     .intersection(candidates)
     .difference(items);

@@ -1,6 +1,7 @@
+import { isNumber } from '../vocabulary/spelling';
 import type { Concept } from './concepts';
 import type { Mention, Name } from './glossary';
-import { isNumber, namesHolding, type Reading } from './readings';
+import { firstWords, namesHolding, type Reading } from './readings';
 import type { SearchIndex } from './searchIndex';
 
 export interface TypedMention extends Mention {
@@ -30,7 +31,7 @@ export const openingMention = (
   index: SearchIndex,
   readings: Reading[],
 ): TypedMention => {
-  const words = readings.map(({ word }) => word);
+  const words = firstWords(readings);
   const first = readings[0]!;
   const spelled = index.glossary.opening(words);
   const isSlight =
@@ -44,11 +45,11 @@ export const openingMention = (
   if (spelled && spelled.length >= length) {
     return { ...spelled, whole: true, exact: true };
   }
-  if (length > Number(first.unfinished)) {
+  if (length > 1 || (length === 1 && first.as === 'typo')) {
     return {
       concepts: conceptsNamed(steps[length - 1]!.filter(isUsedUp)),
       length,
-      whole: !readings.slice(0, length).some(({ unfinished }) => unfinished),
+      whole: readings.slice(0, length).every(({ as }) => as !== 'beginning'),
       exact: false,
     };
   }

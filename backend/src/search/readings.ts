@@ -1,3 +1,4 @@
+import { uniq } from 'lodash-es';
 import type { Word } from '../vocabulary/spelling';
 import type { Name } from './glossary';
 import type { SearchIndex } from './searchIndex';
@@ -6,35 +7,30 @@ import type { SearchIndex } from './searchIndex';
 export interface Reading {
   word: Word;
   keys: string[];
-  /** It is only the beginning of a word. */
-  unfinished: boolean;
+  as: 'known' | 'beginning' | 'typo';
 }
 
 const SHORTEST_SOUND = 3;
-
-export const isNumber = ({ key }: Word): boolean => /^\d/.test(key);
 
 const read = (index: SearchIndex, word: Word, isLast: boolean): Reading => {
   const { dictionary, glossary, titleWords } = index;
   const { plain, key } = word;
   const known = titleWords.has(key) || glossary.namesWith(key).length > 0;
-  if (/^\d/.test(plain) || (known && !isLast)) {
-    return { word, keys: [key], unfinished: false };
+  if (!/^[a-z]/.test(plain) || (known && !isLast)) {
+    return { word, keys: [key], as: 'known' };
   }
   const completions = dictionary.startingWith(plain);
   if (known) {
-    return { word, keys: [key, ...completions], unfinished: false };
+    return { word, keys: uniq([key, ...completions]), as: 'known' };
   }
   if (completions.length > 0 || key.length < SHORTEST_SOUND) {
-    return { word, keys: completions, unfinished: true };
+    return { word, keys: completions, as: 'beginning' };
   }
-  const bySound = dictionary.startingWith(key);
-  const near = dictionary.nearest(plain);
-  const guesses = [...bySound, ...near];
+  const corrections = dictionary.nearest([plain, key]);
   return {
     word,
-    keys: guesses.length > 0 ? guesses : dictionary.nearest(key),
-    unfinished: bySound.length > 0 && near.length === 0,
+    keys: uniq([...corrections, ...dictionary.startingWith(key)]),
+    as: corrections.length > 0 ? 'typo' : 'beginning',
   };
 };
 
@@ -70,3 +66,6 @@ export const namesHolding = (
   }
   return steps;
 };
+
+export const firstWords = (readings: Reading[], count?: number): Word[] =>
+  readings.slice(0, count).map(({ word }) => word);

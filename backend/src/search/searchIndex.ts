@@ -7,11 +7,12 @@ import type { Listing } from '../catalog/stock';
 import { significant, wordsOf, type Word } from '../vocabulary/spelling';
 import { conceptsOf, type Concept, type Tag } from './concepts';
 import { createDictionary, type Dictionary } from './dictionary';
-import { createGlossary, meant, type Glossary } from './glossary';
+import { createGlossary, namedIn, type Glossary } from './glossary';
 import { Postings } from './postings';
 
 export interface SearchIndex {
   listings: Listing[];
+positions: Map<string, number>;
   /** The revision and the newest publication, which together say what it holds. */
   asOf: string;
   concepts: Concept[];
@@ -39,6 +40,8 @@ const tagsOfTerm = ({ kind, id, families }: Term): Tag[] => [
 
 const filterTags = ({ card }: Listing): Tag[] => [
   `type:${card.type}`,
+`format:${card.format}`,
+`access:${card.isFree ? 'free' : 'members'}`,
   `duration:${durationBucket(card.durationSec)}`,
   `minutes:${wholeMinutes(card.durationSec)}`,
   ...(card.teacherId ? [`teacher:${card.teacherId}` as const] : []),
@@ -48,19 +51,6 @@ const filterTags = ({ card }: Listing): Tag[] => [
   ...card.benefits.map((benefit): Tag => `benefit:${benefit}`),
   ...card.languages.map((language): Tag => `language:${language}`),
 ];
-
-const namedIn = (sentence: Word[], glossary: Glossary): Concept[] => {
-  const named: Concept[] = [];
-  let words = significant(sentence);
-  while (words.length > 0) {
-    const mention = glossary.opening(words);
-    if (mention) {
-      named.push(...meant(mention, words[0]!, sentence));
-    }
-    words = words.slice(mention?.length ?? 1);
-  }
-  return named;
-};
 
 export const buildIndex = async ({
   listings,
@@ -77,6 +67,7 @@ export const buildIndex = async ({
   const wholeTitles = new Postings<string>(listings.length);
   const spellings = new Map<string, string>();
   const minutes = new Set<number>();
+const positions = new Map<string, number>();
 
   const learn = ({ plain, key }: Word): void => {
     spellings.set(plain, key).set(key, key);
@@ -101,7 +92,8 @@ export const buildIndex = async ({
     const add = (tag: Tag): void => tagged.add(tag, position);
     filterTags(listing).forEach(add);
     termIds.forEach(id => termTags.get(id)!.forEach(add));
-    minutes.add(wholeMinutes(card.durationSec));
+    positions.set(card.id, position);
+minutes.add(wholeMinutes(card.durationSec));
 
     return [card.title.en, card.title.es]
       .filter(title => title !== null)
@@ -109,7 +101,7 @@ export const buildIndex = async ({
   });
 
   return {
-    listings,
+ listings, positions,
     asOf: `${revision}_${listings[0]?.publishedAt ?? 0}`,
     concepts,
     glossary,

@@ -25,7 +25,7 @@ const TRANSLITERATIONS: Rule[] = [
   [/([^eo\d])\1/g, '$1'],
 ];
 
-const UNWRITTEN_VOWELS = /(?<![aeou])a(?![eou])|(?<=r)i(?![eou])/g;
+const UNWRITTEN_VOWELS = /(?<=[^aeou])a(?![eou])|^a(?=sa?n)|(?<=r)i(?![eou])/g;
 
 const apply = (rules: Rule[], word: string): string =>
   rules.reduce((text, [pattern, to]) => text.replace(pattern, to), word);

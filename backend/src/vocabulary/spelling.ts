@@ -2,7 +2,7 @@ import type { Term } from '@remanso/core/model/vocabulary';
 import anyAscii from 'any-ascii';
 import { LRUCache } from 'lru-cache';
 import { skeletonOf, soundOf } from './sounds';
-import { FILLERS, SYNONYMS } from './wordLists';
+import { FILLERS, IDIOMS, SYNONYMS } from './wordLists';
 
 interface Spelling {
   /** As it was written, in lower-case ASCII. */
@@ -18,12 +18,6 @@ export interface Word extends Spelling {
 }
 
 const WORD = /\p{N}+|\p{L}[\p{L}\p{M}]*(?:['’‘`´]\p{L}+)?/gu;
-const LETTERED =
-  /(asana?|namaskara?|salut(e|ation)s?|^(sun|sol|warrior|guerrero))$/;
-const VARIANTS = new Map([
-  ['a', '1'],
-  ['c', '3'],
-]);
 const SHORTEST_SKELETON = 4;
 
 const spellings = new LRUCache<string, Spelling>({
@@ -40,21 +34,21 @@ export const wordsOf = (text: string): Word[] => {
   for (const { 0: written, index: start } of text.matchAll(WORD)) {
     const spelling = spellings.memo(written);
     const { plain } = spelling;
-    // The "A" of "Sun Salutation A" is a number, not an article.
-    const variant = VARIANTS.get(plain);
-    const { key, skeleton } =
-      variant && LETTERED.test(words.at(-1)?.plain ?? '')
-        ? spellings.memo(variant)
+    const idiom = IDIOMS.get(plain);
+    const { key, skeleton } = idiom?.after.test(words.at(-1)?.plain ?? '')
+        ? spellings.memo(idiom.means)
         : spelling;
     words.push({ plain, key, skeleton, start, end: start + written.length });
   }
   return words;
 };
 
+export const isNumber = ({ key }: Word): boolean => /^\d/.test(key);
+
 /** The words without their fillers, unless there is nothing else. */
 export const significant = (words: Word[]): Word[] => {
   const kept = words.filter(
-    ({ plain, key }) => key === '1' || !FILLERS.has(plain),
+    word => !FILLERS.has(word.plain) || isNumber(word),
   );
   return kept.length > 0 ? kept : words;
 };

@@ -23,7 +23,8 @@ export const NEGATIONS = setOf(
 export const GENERAL_WORDS = setOf(
   'yoga asana asanas class classes video videos session sessions routine ' +
     'exercise exercises stretch stretches clase clases sesion sesiones ' +
-    'rutina ejercicio ejercicios estiramiento estiramientos',
+    'rutina ejercicio ejercicios estiramiento estiramientos ' +
+ 'pain relief tight sore stiff dolor alivio aliviar',
 );
 
 /** Each word of a group is read as its first. */
@@ -58,3 +59,16 @@ export const SYNONYMS = new Map(
     return others.map(word => [word, first!] as const);
   }),
 );
+
+const LETTERED =
+  /(asana?|namaskara?|salut(e|ation)s?|^(sun|sol|warrior|guerrero))$/;
+
+/** Words that mean something else after certain others: "Sun Salutation A", "de pie". */
+export const IDIOMS = new Map([
+  ['a', { after: LETTERED, means: '1' }],
+  ['c', { after: LETTERED, means: '3' }],
+  ['l', { after: LETTERED, means: '1' }],
+  ['ll', { after: LETTERED, means: '2' }],
+  ['lll', { after: LETTERED, means: '3' }],
+  ['pie', { after: /^de$/, means: 'standing' }],
+]);
