@@ -1,12 +1,16 @@
-import { isMatch } from 'date-fns';
-import { number, object, string } from 'yup';
+import { number, object } from 'yup';
 import { BENEFITS } from '../model/catalog';
 import { FIT_MINUTES, FIT_ROLES } from '../model/discovery';
 import { idList } from './catalog';
 import { choice } from './fields';
+import { localDate } from './practice';
 
 export const fitQuery = object({
-  minutes: number().integer().min(FIT_MINUTES.min).max(FIT_MINUTES.max).required(),
+  minutes: number()
+    .integer()
+    .min(FIT_MINUTES.min)
+    .max(FIT_MINUTES.max)
+    .required(),
   benefit: choice(BENEFITS).required(),
   swap: choice(FIT_ROLES),
   keep: idList(),

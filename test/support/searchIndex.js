@@ -10,7 +10,10 @@ export const TEACHERS = [
 ];
 
 /** A listing that was published `age` days ago. */
-const listingOf = ({ title = '', titleEs = null, tags = [], ...card }, age) => ({
+const listingOf = (
+  { title = '', titleEs = null, tags = [], ...card },
+  age,
+) => ({
   card: {
     id: title,
     type: 'practice',

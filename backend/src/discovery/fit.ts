@@ -39,11 +39,16 @@ const cheapest = (
 ): { parts: FitPart[]; cost: number } => {
   if (!options) {
     const missSec = Math.abs(leftSec);
-    return { parts: [], cost: missSec > LEEWAY_SEC ? Infinity : missSec / LEEWAY_SEC };
+    return {
+      parts: [],
+      cost: missSec > LEEWAY_SEC ? Infinity : missSec / LEEWAY_SEC,
+    };
   }
   let best = { parts: [] as FitPart[], cost: Infinity };
   for (const { part, cost } of options) {
-    const imbalance = Math.abs(part.durationSec / totalSec - IDEAL_SHARES[part.role]);
+    const imbalance = Math.abs(
+      part.durationSec / totalSec - IDEAL_SHARES[part.role],
+    );
     const own = cost + imbalance * 5;
     if (own < best.cost && part.durationSec <= leftSec + LEEWAY_SEC) {
       const rest = cheapest(later, leftSec - part.durationSec, totalSec);
@@ -72,14 +77,25 @@ export const fitTime = (
   { minutes, benefit, swap, keep = [], skip = [] }: FitQuery,
 ): FitPlan => {
   const { index, suitable, language } = taste;
-  const kept = swap ? keptParts(taste, keep).filter(({ role }) => role !== swap) : [];
-  const keptAs = (role: FitRole): FitPart | undefined => kept.find(part => part.role === role);
+  const kept = swap
+    ? keptParts(taste, keep).filter(({ role }) => role !== swap)
+    : [];
+  const keptAs = (role: FitRole): FitPart | undefined =>
+    kept.find(part => part.role === role);
   const shapes = swap
     ? [FIT_ROLES.filter(role => role === swap || keptAs(role))]
-    : SHAPES.filter(shape => minutes >= shape.fromMinutes).map(({ roles }) => roles);
-  const lengths = index.minutes.filter(length => (length - minutes) * 60 <= LEEWAY_SEC);
+    : SHAPES.filter(shape => minutes >= shape.fromMinutes).map(
+        ({ roles }) => roles,
+      );
+  const lengths = index.minutes.filter(
+    length => (length - minutes) * 60 <= LEEWAY_SEC,
+  );
 
-  const optionsFor = (role: FitRole, roles: FitRole[], pool: ItemSet): Option[] => {
+  const optionsFor = (
+    role: FitRole,
+    roles: FitRole[],
+    pool: ItemSet,
+  ): Option[] => {
     const part = keptAs(role);
     if (part) {
       return [{ part, cost: 0 }];
@@ -93,8 +109,12 @@ export const fitTime = (
   };
 
   const offered = suitable.clone();
-  skip.flatMap(id => index.positions.get(id) ?? []).forEach(position => offered.remove(position));
-  const spoken = index.tagged.anyOf([`language:${language}`]).intersection(offered);
+  skip
+    .flatMap(id => index.positions.get(id) ?? [])
+    .forEach(position => offered.remove(position));
+  const spoken = index.tagged
+    .anyOf([`language:${language}`])
+    .intersection(offered);
   for (const pool of [spoken, offered]) {
     for (const roles of shapes) {
       const options = roles.map(role => optionsFor(role, roles, pool));

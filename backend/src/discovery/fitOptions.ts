@@ -21,11 +21,19 @@ const ROLE_TAGS: Record<FitRole, Tag[]> = {
 
 export const itemsFor = ({ tagged }: SearchIndex, role: FitRole): ItemSet => {
   const items = tagged.anyOf(ROLE_TAGS[role]);
-  return role === 'closing' ? items : items.difference(tagged.anyOf(ROLE_TAGS.closing));
+  return role === 'closing'
+    ? items
+    : items.difference(tagged.anyOf(ROLE_TAGS.closing));
 };
 
-export const partOf = (taste: Taste, role: FitRole, card: ContentCard): FitPart => {
-  const recording = card.recordings.find(({ language }) => language === taste.language);
+export const partOf = (
+  taste: Taste,
+  role: FitRole,
+  card: ContentCard,
+): FitPart => {
+  const recording = card.recordings.find(
+    ({ language }) => language === taste.language,
+  );
   return { role, card, durationSec: (recording ?? card).durationSec };
 };
 
@@ -33,7 +41,11 @@ export const partOf = (taste: Taste, role: FitRole, card: ContentCard): FitPart 
 export const optionsAmong = (
   taste: Taste,
   items: ItemSet,
-  { role, benefit, lengths }: { role: FitRole; benefit: Benefit; lengths: number[] },
+  {
+    role,
+    benefit,
+    lengths,
+  }: { role: FitRole; benefit: Benefit; lengths: number[] },
 ): Option[] => {
   const { index, user, practised } = taste;
   const wishes = [
@@ -41,13 +53,24 @@ export const optionsAmong = (
     { weight: 2, met: index.tagged.anyOf([`benefit:${benefit}`]) },
     { weight: 1, met: index.tagged.anyOf([`level:${user.level}`]) },
   ];
-  const ranks = [...ranksOf(index, items, wishes.map(({ met }) => met), 'relevance')];
+  const ranks = [
+    ...ranksOf(
+      index,
+      items,
+      wishes.map(({ met }) => met),
+      'relevance',
+    ),
+  ];
   return lengths.flatMap(minutes => {
     const lasting = index.tagged.anyOf([`minutes:${minutes}`]);
     const best = ranks.find(rank => rank.intersects(lasting));
-    return pageOf(best ? [lasting.intersection(best)] : [], 0, 1).map(position => ({
-      part: partOf(taste, role, index.listings[position]!.card),
-      cost: sumBy(wishes, ({ weight, met }) => (met.has(position) ? 0 : weight)),
-    }));
+    return pageOf(best ? [lasting.intersection(best)] : [], 0, 1).map(
+      position => ({
+        part: partOf(taste, role, index.listings[position]!.card),
+        cost: sumBy(wishes, ({ weight, met }) =>
+          met.has(position) ? 0 : weight,
+        ),
+      }),
+    );
   });
 };

@@ -1,5 +1,9 @@
 import type { Benefit } from '@remanso/core/model/catalog';
-import type { Reason, Recommendation, TimeOfDay } from '@remanso/core/model/discovery';
+import type {
+  Reason,
+  Recommendation,
+  TimeOfDay,
+} from '@remanso/core/model/discovery';
 import { compact, groupBy, maxBy, uniqBy, zip } from 'lodash-es';
 import type { Tag } from '../search/concepts';
 import { pageOf, ranksOf } from '../search/order';
@@ -23,10 +27,14 @@ const favourite = (values: (string | null)[]): string | undefined =>
   maxBy(Object.values(groupBy(compact(values))), 'length')?.[1];
 
 const leadsOf = ({ user, history }: Taste, hour: number): Lead[] => {
-  const { time, benefit: timely } = TIMES.find(({ untilHour }) => hour < untilHour)!;
+  const { time, benefit: timely } = TIMES.find(
+    ({ untilHour }) => hour < untilHour,
+  )!;
   const leads: Lead[] = [[`benefit:${timely}`, { kind: 'time', time }]];
   const teacher = favourite(history.map(({ teacherId }) => teacherId));
-  const teacherName = history.find(({ teacherId }) => teacherId === teacher)?.teacherName;
+  const teacherName = history.find(
+    ({ teacherId }) => teacherId === teacher,
+  )?.teacherName;
   if (teacherName) {
     leads.push([`teacher:${teacher}`, { kind: 'teacher', teacherName }]);
   }
@@ -37,7 +45,10 @@ const leadsOf = ({ user, history }: Taste, hour: number): Lead[] => {
   for (const benefit of user.interests) {
     leads.push([`benefit:${benefit}`, { kind: 'interest', benefit }]);
   }
-  return [...leads, [`level:${user.level}`, { kind: 'level', level: user.level }]];
+  return [
+    ...leads,
+    [`level:${user.level}`, { kind: 'level', level: user.level }],
+  ];
 };
 
 /** Classes that were not practised lately, taken from each lead in turn. */
@@ -53,9 +64,11 @@ export const recommend = (taste: Taste, hour: number): Recommendation[] => {
   ];
   const offers = leadsOf(taste, hour).map(([tag, reason]) => {
     const items = tagged.anyOf([tag]).intersection(classes);
-    return pageOf(ranksOf(index, items, preferred, 'relevance'), 0, ROW_LENGTH).map(
-      position => ({ card: listings[position]!.card, reason }),
-    );
+    return pageOf(
+      ranksOf(index, items, preferred, 'relevance'),
+      0,
+      ROW_LENGTH,
+    ).map(position => ({ card: listings[position]!.card, reason }));
   });
   return uniqBy(compact(zip(...offers).flat()), 'card').slice(0, ROW_LENGTH);
 };

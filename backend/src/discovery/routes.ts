@@ -1,6 +1,10 @@
 import type { List } from '@remanso/core/model/catalog';
 import type { Recommendation } from '@remanso/core/model/discovery';
-import { dailyMantraQuery, fitQuery, forYouQuery } from '@remanso/core/validation/discovery';
+import {
+  dailyMantraQuery,
+  fitQuery,
+  forYouQuery,
+} from '@remanso/core/validation/discovery';
 import type { Context } from '../context';
 import { route, type Route } from '../http/route';
 import { mantraOn } from './dailyMantra';
@@ -14,7 +18,8 @@ export const discoveryRoutes = (context: Context): Route[] => [
     path: '/fit',
     access: 'account',
     query: fitQuery,
-    handle: async ({ userId, query }) => fitTime(await readTaste(context, userId), query),
+    handle: async ({ userId, query }) =>
+      fitTime(await readTaste(context, userId), query),
   }),
   route({
     method: 'get',

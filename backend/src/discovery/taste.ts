@@ -29,7 +29,10 @@ const RECENT_SESSIONS = 60;
 /** Offered only to those who have chosen them before. */
 const SPECIAL_STYLES = ['prenatal', 'postnatal', 'chair'];
 
-export const readTaste = async (context: Context, userId: string): Promise<Taste> => {
+export const readTaste = async (
+  context: Context,
+  userId: string,
+): Promise<Taste> => {
   const { db, catalog, now } = context;
   const [user, member, sessions] = await Promise.all([
     readUser(db, userId),
@@ -37,7 +40,9 @@ export const readTaste = async (context: Context, userId: string): Promise<Taste
     db
       .select({ contentId: practiceSessions.contentId })
       .from(practiceSessions)
-      .where(and(eq(practiceSessions.userId, userId), not(practiceSessions.deleted)))
+      .where(
+        and(eq(practiceSessions.userId, userId), not(practiceSessions.deleted)),
+      )
       .orderBy(desc(practiceSessions.localDate))
       .limit(RECENT_SESSIONS),
   ]);
@@ -45,23 +50,33 @@ export const readTaste = async (context: Context, userId: string): Promise<Taste
   const { tagged, listings } = index;
   const language = servedLanguage(LANGUAGES, user.language, member);
 
-  const positions = sessions.flatMap(({ contentId }) => index.positions.get(contentId) ?? []);
+  const positions = sessions.flatMap(
+    ({ contentId }) => index.positions.get(contentId) ?? [],
+  );
   const history = positions.map(position => listings[position]!.card);
   const practised = noItems(listings.length);
   positions.forEach(position => practised.add(position));
 
-  const suitable = candidatesOf(index, { without: user.avoided }, now().getTime());
+  const suitable = candidatesOf(
+    index,
+    { without: user.avoided },
+    now().getTime(),
+  );
   const needs: Tag[][] = [
     ['format:video', 'format:audio'],
     member ? ['access:free', 'access:members'] : ['access:free'],
     ['language:en', `language:${language}`],
-    LEVELS.slice(0, LEVELS.indexOf(user.level) + 1).map((level): Tag => `level:${level}`),
+    LEVELS.slice(0, LEVELS.indexOf(user.level) + 1).map(
+      (level): Tag => `level:${level}`,
+    ),
   ];
   needs.forEach(tags => suitable.intersection(tagged.anyOf(tags)));
   const unchosen = SPECIAL_STYLES.filter(
     style => !history.some(({ styles }) => styles.includes(style)),
   );
-  suitable.difference(tagged.anyOf(unchosen.map((style): Tag => `style:${style}`)));
+  suitable.difference(
+    tagged.anyOf(unchosen.map((style): Tag => `style:${style}`)),
+  );
 
   return { index, user, language, history, practised, suitable };
 };

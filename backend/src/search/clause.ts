@@ -11,6 +11,7 @@ export interface Clause {
   keys: string[][];
   /** In a title, the words count only side by side. */
   adjacent: boolean;
+  namesPose?: boolean;
   /** The filters that it was understood as. */
   chips: Pick<PhrasePart, 'filter' | 'value'>[];
 }

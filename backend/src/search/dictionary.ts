@@ -1,14 +1,20 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy, minBy, sortedIndex, uniq } from 'lodash-es';
+import { groupBy, minBy, sortedIndex } from 'lodash-es';
 
 /** Finds the keys of known words from a beginning or a misspelling. */
 export interface Dictionary {
   startingWith(prefix: string): string[];
   /** The likeliest words behind a misspelling, given as it was typed and as it sounds. */
-nearest(spellings: string[]): string[];
+  nearest(typed: string, sound: string): string[];
 }
 
-interface Guess { text: string; cost: number }
+interface Guess {
+  text: string;
+  cost: number;
+}
+
+/** A little less than one more typo. */
+const RESPELLING_COST = 0.8;
 
 const typosAllowed = (length: number): number =>
   Number(length >= 5) + Number(length >= 9);
@@ -49,10 +55,10 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
     ...new Set(spellings.map(spelling => keys.get(spelling)!)),
   ];
 
-  const guessesFor = (spelling: string): Guess[] => {
+  const guessesFor = (spelling: string, baseCost: number): Guess[] => {
     const guesses = swapsOf(spelling)
       .filter(text => keys.has(text))
-      .map(text => ({ text, cost: 1 }));
+      .map(text => ({ text, cost: baseCost + 1 }));
     const own = lettersOf(spelling);
     for (let extra = -2; extra <= 2; extra++) {
       const allowed = typosAllowed(spelling.length + Math.max(0, extra));
@@ -63,7 +69,10 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
         if (!hasThreeBits(own & ~letters) && !hasThreeBits(letters & ~own)) {
           const typos = distance(spelling, text);
           if (typos <= allowed) {
-            guesses.push({ text, cost: typos + oddness(spelling, text) });
+            guesses.push({
+              text,
+              cost: baseCost + typos + oddness(spelling, text),
+            });
           }
         }
       }
@@ -79,8 +88,11 @@ export const createDictionary = (keys: Map<string, string>): Dictionary => {
           sortedIndex(sorted, `${prefix}~`),
         ),
       ),
-    nearest(spellings) {
-      const guesses = uniq(spellings).flatMap(guessesFor);
+    nearest(typed, sound) {
+      const guesses = guessesFor(typed, 0);
+      if (sound !== typed) {
+        guesses.push(...guessesFor(sound, RESPELLING_COST));
+      }
       const least = minBy(guesses, 'cost')?.cost;
       return keysOf(
         guesses.filter(({ cost }) => cost === least).map(({ text }) => text),

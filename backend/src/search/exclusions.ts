@@ -18,7 +18,10 @@ const LOADING_FAMILIES = new Map<Tag, Tag>([
 ]);
 
 /** The clause that leaves these concepts out, if a class can do without them. */
-export const excluding = (concepts: Concept[], words: Word[]): Clause | undefined => {
+export const excluding = (
+  concepts: Concept[],
+  words: Word[],
+): Clause | undefined => {
   const tags = concepts.flatMap(({ tag, kind }) =>
     EXCLUDABLE.includes(kind) ? tag : (LOADING_FAMILIES.get(tag) ?? []),
   );
@@ -42,7 +45,10 @@ export const readExclusion = (
 ): Clause | undefined => {
   const words = firstWords(readings);
   if (words.length > 1 && NEGATIONS.has(words[0]!.plain)) {
-    const { concepts, length, whole } = openingMention(index, readings.slice(1));
+    const { concepts, length, whole } = openingMention(
+      index,
+      readings.slice(1),
+    );
     return excluding(
       whole ? concepts : concepts.filter(isPose),
       words.slice(0, length + 1),

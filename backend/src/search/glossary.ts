@@ -1,4 +1,6 @@
-import { isNumber, joinedKey,
+import {
+  isNumber,
+  joinedKey,
   significant,
   wordsOf,
   type Word,
@@ -31,7 +33,9 @@ const LONGEST_NAME = 6;
 const NEXT_NUMERALS: unknown[] = ['ii', 'iii', 'b'];
 
 const runTogether = (words: Word[]): Word[] =>
-  wordsOf(words.map(word => (isNumber(word) ? ` ${word.key}` : word.plain)).join(''));
+  wordsOf(
+    words.map(word => (isNumber(word) ? ` ${word.key}` : word.plain)).join(''),
+  );
 
 export const createGlossary = (concepts: Concept[]): Glossary => {
   const known: Word[] = [];
@@ -41,10 +45,10 @@ export const createGlossary = (concepts: Concept[]): Glossary => {
   for (const concept of concepts) {
     for (const all of concept.names.map(wordsOf)) {
       const words = significant(all);
-      const forms =
-        all.length > 1
-          ? [words, runTogether(words), runTogether(all)]
-          : [words];
+      const forms = [
+        words,
+        ...[words, all].filter(form => form.length > 1).map(runTogether),
+      ];
       for (const form of forms) {
         const name = { keys: form.map(({ key }) => key), concept };
         name.keys.forEach(key => listUnder(byWord, key, name));
@@ -101,7 +105,8 @@ export const namedIn = (sentence: Word[], glossary: Glossary): Concept[] => {
     const length = mention?.length ?? 1;
     // "Warrior I and II" goes on as "Warrior II".
     const goesOn =
-      NEXT_NUMERALS.includes(words[length]?.plain) && isNumber(words[length - 1]!);
+      NEXT_NUMERALS.includes(words[length]?.plain) &&
+      isNumber(words[length - 1]!);
     words = goesOn ? words.toSpliced(length - 1, 1) : words.slice(length);
   }
   return named;

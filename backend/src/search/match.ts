@@ -3,7 +3,6 @@ import { asTyped, type Clause } from './clause';
 import type { ItemSet } from './postings';
 import { phraseOf, type SearchIndex } from './searchIndex';
 
-
 export interface Matches {
   items: ItemSet;
   /** Items in an earlier set rank above those that are not. */
@@ -36,12 +35,14 @@ export const match = (
   candidates: ItemSet,
 ): Matches => {
   const items = candidates.clone();
+  const veryPoses: ItemSet[] = [];
   const inTitle: ItemSet[] = [];
   const asFiltered: ItemSet[] = [];
   const liked: ItemSet[] = [];
   const isNarrowed = clauses.some(({ role }) => role === 'required');
 
-  for (const { role, words, tags, keys, adjacent, chips } of clauses) {
+  for (const clause of clauses) {
+    const { role, words, tags, keys, adjacent, namesPose, chips } = clause;
     const tagged = index.tagged.anyOf(tags);
     const written = titledWith(index, keys);
     if (role === 'excluded') {
@@ -51,6 +52,10 @@ export const match = (
       continue;
     }
     const titled = index.titled.anyOf(tags);
+    if (namesPose) {
+      // "Plank" finds a title that says "Side Plank", but after every plank.
+      veryPoses.push(tagged.new_union(titled));
+    }
     titled.union(
       adjacent ? saying(index, words, written.difference(titled)) : written,
     );
@@ -67,16 +72,14 @@ export const match = (
 
   // However the phrase was understood, a title that says it is found.
   const words = clauses.flatMap(clause => clause.words);
-  const missed = titledWith(
-    index,
-    asTyped(words)
-  )
+  const missed = titledWith(index, asTyped(words))
     .intersection(candidates)
     .difference(items);
   return {
     items: items.union(saying(index, words, missed)),
     preferred: [
       index.wholeTitles.anyOf([phraseOf(words)]),
+      ...veryPoses,
       ...(inTitle.length > 0 ? [inAll(inTitle)] : []),
       ...asFiltered,
       ...liked,

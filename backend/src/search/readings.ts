@@ -1,5 +1,5 @@
 import { uniq } from 'lodash-es';
-import type { Word } from '../vocabulary/spelling';
+import { isNumber, type Word } from '../vocabulary/spelling';
 import type { Name } from './glossary';
 import type { SearchIndex } from './searchIndex';
 
@@ -26,7 +26,7 @@ const read = (index: SearchIndex, word: Word, isLast: boolean): Reading => {
   if (completions.length > 0 || key.length < SHORTEST_SOUND) {
     return { word, keys: completions, as: 'beginning' };
   }
-  const corrections = dictionary.nearest([plain, key]);
+  const corrections = dictionary.nearest(plain, key);
   return {
     word,
     keys: uniq([...corrections, ...dictionary.startingWith(key)]),
@@ -51,9 +51,14 @@ export const namesHolding = (
     ...(readings[0]?.keys ?? []).map(glossary.namesWith),
   );
   for (const reading of readings) {
+    // In a name, "II" is never the beginning of "III".
+    const wanted =
+      readings.length > 1 && isNumber(reading.word)
+        ? [reading.word.key]
+        : reading.keys;
     const holding: Name[] = [];
     for (const { keys, concept } of names) {
-      const at = keys.findIndex(key => reading.keys.includes(key));
+      const at = keys.findIndex(key => wanted.includes(key));
       if (at >= 0) {
         holding.push({ keys: keys.toSpliced(at, 1), concept });
       }

@@ -12,7 +12,7 @@ import { Postings } from './postings';
 
 export interface SearchIndex {
   listings: Listing[];
-positions: Map<string, number>;
+  positions: Map<string, number>;
   /** The revision and the newest publication, which together say what it holds. */
   asOf: string;
   concepts: Concept[];
@@ -40,8 +40,8 @@ const tagsOfTerm = ({ kind, id, families }: Term): Tag[] => [
 
 const filterTags = ({ card }: Listing): Tag[] => [
   `type:${card.type}`,
-`format:${card.format}`,
-`access:${card.isFree ? 'free' : 'members'}`,
+  `format:${card.format}`,
+  `access:${card.isFree ? 'free' : 'members'}`,
   `duration:${durationBucket(card.durationSec)}`,
   `minutes:${wholeMinutes(card.durationSec)}`,
   ...(card.teacherId ? [`teacher:${card.teacherId}` as const] : []),
@@ -67,7 +67,7 @@ export const buildIndex = async ({
   const wholeTitles = new Postings<string>(listings.length);
   const spellings = new Map<string, string>();
   const minutes = new Set<number>();
-const positions = new Map<string, number>();
+  const positions = new Map<string, number>();
 
   const learn = ({ plain, key }: Word): void => {
     spellings.set(plain, key).set(key, key);
@@ -93,7 +93,7 @@ const positions = new Map<string, number>();
     filterTags(listing).forEach(add);
     termIds.forEach(id => termTags.get(id)!.forEach(add));
     positions.set(card.id, position);
-minutes.add(wholeMinutes(card.durationSec));
+    minutes.add(wholeMinutes(card.durationSec));
 
     return [card.title.en, card.title.es]
       .filter(title => title !== null)
@@ -101,7 +101,8 @@ minutes.add(wholeMinutes(card.durationSec));
   });
 
   return {
- listings, positions,
+    listings,
+    positions,
     asOf: `${revision}_${listings[0]?.publishedAt ?? 0}`,
     concepts,
     glossary,

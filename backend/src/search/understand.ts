@@ -23,7 +23,10 @@ const chipsOf = (concepts: Concept[]): Clause['chips'] => {
   return [];
 };
 
-const readLength = (index: SearchIndex, readings: Reading[]): Clause | undefined => {
+const readLength = (
+  index: SearchIndex,
+  readings: Reading[],
+): Clause | undefined => {
   const length = openingLength(firstWords(readings));
   if (!length) {
     return undefined;
@@ -41,7 +44,11 @@ const readLength = (index: SearchIndex, readings: Reading[]): Clause | undefined
   };
 };
 
-const readName = (index: SearchIndex, readings: Reading[], sentence: Word[]): Clause => {
+const readName = (
+  index: SearchIndex,
+  readings: Reading[],
+  sentence: Word[],
+): Clause => {
   const mention = openingMention(index, readings);
   const { length, whole, exact } = mention;
   const words = firstWords(readings, length);
@@ -57,6 +64,7 @@ const readName = (index: SearchIndex, readings: Reading[], sentence: Word[]): Cl
       ? asTyped(words)
       : readings.slice(0, length).map(({ keys }) => keys),
     adjacent: namesPose && length > 1,
+    namesPose,
     chips: whole && !namesPose ? chipsOf(concepts) : [],
   };
 };
@@ -72,12 +80,16 @@ export const understand = (index: SearchIndex, phrase: string): Clause[] => {
     const last = clauses.at(-1);
     if (
       last?.role !== 'excluded' ||
-      !CONJUNCTION.test(phrase.slice(last.words.at(-1)!.end, readings[0]!.word.start))
+      !CONJUNCTION.test(
+        phrase.slice(last.words.at(-1)!.end, readings[0]!.word.start),
+      )
     ) {
       return undefined;
     }
     const { concepts, length, whole } = openingMention(index, readings);
-    const poses = concepts.filter(({ kind }) => kind === 'pose' || kind === 'family');
+    const poses = concepts.filter(
+      ({ kind }) => kind === 'pose' || kind === 'family',
+    );
     return whole ? excluding(poses, firstWords(readings, length)) : undefined;
   };
 

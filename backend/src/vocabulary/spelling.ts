@@ -36,8 +36,8 @@ export const wordsOf = (text: string): Word[] => {
     const { plain } = spelling;
     const idiom = IDIOMS.get(plain);
     const { key, skeleton } = idiom?.after.test(words.at(-1)?.plain ?? '')
-        ? spellings.memo(idiom.means)
-        : spelling;
+      ? spellings.memo(idiom.means)
+      : spelling;
     words.push({ plain, key, skeleton, start, end: start + written.length });
   }
   return words;
@@ -47,9 +47,7 @@ export const isNumber = ({ key }: Word): boolean => /^\d/.test(key);
 
 /** The words without their fillers, unless there is nothing else. */
 export const significant = (words: Word[]): Word[] => {
-  const kept = words.filter(
-    word => !FILLERS.has(word.plain) || isNumber(word),
-  );
+  const kept = words.filter(word => !FILLERS.has(word.plain) || isNumber(word));
   return kept.length > 0 ? kept : words;
 };
 

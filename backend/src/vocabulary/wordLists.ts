@@ -24,7 +24,7 @@ export const GENERAL_WORDS = setOf(
   'yoga asana asanas class classes video videos session sessions routine ' +
     'exercise exercises stretch stretches clase clases sesion sesiones ' +
     'rutina ejercicio ejercicios estiramiento estiramientos ' +
- 'pain relief tight sore stiff dolor alivio aliviar',
+    'pain relief tight sore stiff dolor alivio aliviar',
 );
 
 /** Each word of a group is read as its first. */
