@@ -13,6 +13,7 @@ import { DEV_DEFAULTS } from './defaults';
 import { inboxRoutes, openInbox, type Inbox } from './inbox';
 import { createLocalSignIn } from './localSignIn';
 import { localStoreAdapters, localStoreRoutes } from './localStore';
+import { teacherDeskRoutes } from './teacherDesk';
 
 export interface DevOptions {
   /** Settings, over the dev defaults. */
@@ -65,6 +66,7 @@ export const startDevBackend = async ({
     ...inboxRoutes(inbox),
     ...localSignIn.routes,
     ...localStoreRoutes(context),
+    ...teacherDeskRoutes(context),
   ]);
   server.removeAllListeners('request').on('request', app);
 

@@ -22,8 +22,8 @@ const baseQuery: BaseQueryFn<
   }
 };
 
-/** `Gated` marks the answers that depend on the account's membership. */
-type Tag = 'Gated';
+/** `Gated` answers depend on the account's membership, `Learning` ones on its finished lessons. */
+type Tag = 'Gated' | 'Learning';
 
 export type ApiCache = CombinedState<{}, Tag, 'api'>;
 
@@ -32,7 +32,7 @@ export const cacheRestored = createAction<ApiCache>('api/cacheRestored');
 /** Each topic's service adds its endpoints to this. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Gated'] satisfies Tag[],
+  tagTypes: ['Gated', 'Learning'] satisfies Tag[],
   keepUnusedDataFor: 7 * 24 * 60 * 60,
   refetchOnMountOrArgChange: 30,
   refetchOnReconnect: true,

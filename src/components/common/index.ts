@@ -27,3 +27,4 @@ export * from './TabTitle';
 export * from './Tag';
 export * from './TopBar';
 export * from './Touchable';
+export * from './Waiting';

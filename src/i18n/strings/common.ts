@@ -15,6 +15,7 @@ const en = {
   offline: "You're offline",
   offlineBanner: 'Offline. Showing what is on this phone.',
   failed: 'That didn’t load',
+  linkFailed: 'That link could not be opened.',
   tabs: {
     home: 'Home',
     explore: 'Explore',
@@ -52,6 +53,7 @@ const es: typeof en = {
   offline: 'No tienes conexión',
   offlineBanner: 'Sin conexión. Ves lo que hay en este teléfono.',
   failed: 'No se pudo cargar',
+  linkFailed: 'No se pudo abrir el enlace.',
   tabs: {
     home: 'Inicio',
     explore: 'Explorar',
