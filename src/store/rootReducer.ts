@@ -2,11 +2,13 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { accountSlice } from './account/accountSlice';
 import { cardsSlice } from './catalog/cardsSlice';
+import { captionsSlice } from './player/captionsSlice';
 import { practiceSlice } from './practice/practiceSlice';
 
 export const rootReducer = combineSlices(
   api,
   accountSlice,
   cardsSlice,
+  captionsSlice,
   practiceSlice,
 );

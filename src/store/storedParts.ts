@@ -1,11 +1,13 @@
 import { storedAccount } from './account/storedAccount';
 import { storedAnswers, storedCards } from './catalog/storedCatalog';
 import type { StoredPart } from './persistence';
+import { storedCaptions } from './player/storedCaptions';
 import { storedPractice } from './practice/storedPractice';
 
 export const STORED_PARTS: StoredPart[] = [
   storedAccount,
   storedAnswers,
   storedCards,
+  storedCaptions,
   ...storedPractice,
 ];

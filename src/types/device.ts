@@ -23,6 +23,11 @@ export interface CrashReports {
   record(error: Error): void;
 }
 
+export interface Headphones {
+  /** Returns the way to stop listening. */
+  onUnplugged(listener: () => void): () => void;
+}
+
 export interface GradientProps {
   /** From top to bottom. */
   colors: string[];
@@ -37,5 +42,6 @@ export interface Device {
   vault: TokenVault;
   files: FileSaver;
   crashes: CrashReports;
+  headphones: Headphones;
   Gradient: ComponentType<GradientProps>;
 }

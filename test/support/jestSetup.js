@@ -15,3 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-audio', () => require('./fakeMedia').fakeExpoAudio);
+jest.mock('expo-keep-awake', () => ({ useKeepAwake() {} }));
+jest.mock('react-native-video', () => require('./fakeMedia').FakeVideo);

@@ -14,6 +14,7 @@ export const createTestDevice = parts => ({
   clock: systemClock,
   vault: memoryVault({ accessToken: 'access', refreshToken: 'refresh' }),
   crashes: { identify: () => {}, record: () => {} },
+  headphones: { onUnplugged: () => () => {} },
   Gradient: ({ children }) => children,
   ...parts,
 });

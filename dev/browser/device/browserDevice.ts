@@ -13,5 +13,6 @@ export const browserDevice: Device = {
     identify: () => {},
     record: error => console.warn('Crash report:', error),
   },
+  headphones: { onUnplugged: () => () => {} },
   Gradient: CssGradient,
 };

@@ -1,4 +1,4 @@
-import type { ContentItem } from '@remanso/core/model/catalog';
+import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
 import type { FC } from 'react';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useIsMember } from '../../hooks/useAccount';
@@ -6,7 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { Tag } from '../common';
 
 interface Props {
-  item: ContentItem;
+  item: ContentCard & Pick<ContentItem, 'captionLanguages'>;
 }
 
 /** Says so when an item will not come in the language that the person chose. */
