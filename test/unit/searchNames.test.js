@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { nameKey, namesOf } from '../../backend/src/vocabulary/spelling';
+import unseen from '../fixtures/unseenNames.json';
 import { idsFound, indexOf, TERMS } from '../support/searchIndex';
 
 const POSES = TERMS.filter(({ kind }) => kind === 'pose');
@@ -80,6 +81,18 @@ describe.each(
   it.each(Object.entries(names))('%s finds only %s', (name, id) => {
     expect(idsFound(tagged, name)).toEqual([id]);
   });
+});
+
+it('finds 95% of a list of names that was written without sight of the vocabulary', () => {
+  const names = Object.entries(unseen.names).flatMap(([term, list]) =>
+    list.map(name => ({ name, id: term.replaceAll(' ', '-') })),
+  );
+  const missed = names.filter(
+    ({ name, id }) => idsFound(tagged, name).join() !== id,
+  );
+  expect(missed.length, JSON.stringify(missed)).toBeLessThanOrEqual(
+    names.length * 0.05,
+  );
 });
 
 describe('the vocabulary', () => {
