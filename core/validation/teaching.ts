@@ -36,7 +36,7 @@ export const trainingSchema = object({
   descriptionEn: text(2000).default(''),
   descriptionEs: text(2000).nullable().default(null),
   place: text(120).default(''),
-  startsOn: localDate().nullable().default(null),
+  startsOn: localDate().transform((day: unknown) => day ?? undefined),
   ceuHours: hours().default(0),
   ceuCategory: choice(CEU_CATEGORIES).default('techniques'),
   priceFull: price(),

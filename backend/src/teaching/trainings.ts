@@ -46,7 +46,8 @@ export const saveTraining = async (
   id: string,
   fields: TrainingFields,
 ): Promise<Training> => {
-  const values = { ...fields, id, withdrawn: false };
+  const startsOn = fields.startsOn ?? null;
+  const values = { ...fields, id, startsOn, withdrawn: false };
   const [row] = await db
     .insert(trainings)
     .values(values)
