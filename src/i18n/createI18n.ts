@@ -3,6 +3,8 @@ import { createInstance, type i18n } from 'i18next';
 import { account } from './strings/account';
 import { catalog } from './strings/catalog';
 import { common } from './strings/common';
+import { explore } from './strings/explore';
+import { home } from './strings/home';
 import { learning } from './strings/learning';
 import { library } from './strings/library';
 import { membership } from './strings/membership';
@@ -14,6 +16,8 @@ const stringsIn = (language: Language) => ({
   common: common[language],
   account: account[language],
   catalog: catalog[language],
+  explore: explore[language],
+  home: home[language],
   learning: learning[language],
   library: library[language],
   membership: membership[language],

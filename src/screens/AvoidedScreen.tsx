@@ -1,6 +1,59 @@
+import partition from 'lodash/partition';
+import xor from 'lodash/xor';
 import type { FC } from 'react';
-import { Page, TopBar } from '../components/common';
+import { PosePicker } from '../components/catalog/PosePicker';
+import {
+  AppText,
+  Card,
+  Chip,
+  Page,
+  Row,
+  Section,
+  SwitchRow,
+  TopBar,
+} from '../components/common';
+import { useVocabulary } from '../hooks/catalog/useVocabulary';
+import { useAvoidance } from '../hooks/explore/useAvoidance';
+import { useWords } from '../hooks/useWords';
 
-export const AvoidedScreen: FC = () => (
-  <Page header={<TopBar title="Avoided" />} />
-);
+export const AvoidedScreen: FC = () => {
+  const { t } = useWords();
+  const { terms, nameOf } = useVocabulary();
+  const [{ avoided, hideAvoided }, change] = useAvoidance();
+  const isFamily = (id: string): boolean => terms[id]?.kind === 'family';
+  const [families, poses] = partition(avoided, isFamily);
+
+  return (
+    <Page header={<TopBar title={t('explore.avoided.title')} />}>
+      <AppText tone="muted">{t('explore.avoided.intro')}</AppText>
+      <Card rows>
+        <SwitchRow
+          icon="eye-off-outline"
+          title={t('explore.avoided.hide')}
+          value={hideAvoided}
+          onChange={value => change({ hideAvoided: value })}
+        />
+      </Card>
+      <Section title={t('explore.avoided.poses')}>
+        <PosePicker
+          value={poses}
+          onChange={next => change({ avoided: [...families, ...next] })}
+        />
+      </Section>
+      <Section title={t('explore.avoided.families')}>
+        <Row wrap>
+          {Object.keys(terms)
+            .filter(isFamily)
+            .map(id => (
+              <Chip
+                key={id}
+                label={nameOf(id)}
+                selected={avoided.includes(id)}
+                onPress={() => change({ avoided: xor(avoided, [id]) })}
+              />
+            ))}
+        </Row>
+      </Section>
+    </Page>
+  );
+};

@@ -1,4 +1,28 @@
 import type { FC } from 'react';
-import { Page, TopBar } from '../components/common';
+import { BenefitChips } from '../components/catalog/BenefitChips';
+import { Page } from '../components/common';
+import { FitInvite } from '../components/fit/FitInvite';
+import { PracticingShelf } from '../components/home/ContinueShelves';
+import { Greeting } from '../components/home/Greeting';
+import { JoinInvite } from '../components/home/JoinInvite';
+import {
+  ForYouShelf,
+  FreshShelf,
+  MantraShelf,
+} from '../components/home/Shelves';
+import { useStartSearch } from '../hooks/explore/useStartSearch';
 
-export const HomeScreen: FC = () => <Page header={<TopBar title="Home" />} />;
+export const HomeScreen: FC = () => {
+  const startSearch = useStartSearch();
+  return (
+    <Page header={<Greeting />}>
+      <JoinInvite />
+      <PracticingShelf />
+      <BenefitChips onPress={benefit => startSearch({ benefit: [benefit] })} />
+      <FreshShelf />
+      <FitInvite />
+      <ForYouShelf />
+      <MantraShelf />
+    </Page>
+  );
+};

@@ -3,6 +3,7 @@ import { api } from '../services/api';
 import { accountSlice } from './account/accountSlice';
 import { cardsSlice } from './catalog/cardsSlice';
 import { captionsSlice } from './player/captionsSlice';
+import { exploreSlice } from './explore/exploreSlice';
 import { practiceSlice } from './practice/practiceSlice';
 
 export const rootReducer = combineSlices(
@@ -10,5 +11,6 @@ export const rootReducer = combineSlices(
   accountSlice,
   cardsSlice,
   captionsSlice,
+  exploreSlice,
   practiceSlice,
 );

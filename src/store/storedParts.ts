@@ -1,5 +1,6 @@
 import { storedAccount } from './account/storedAccount';
 import { storedAnswers, storedCards } from './catalog/storedCatalog';
+import { storedSearches } from './explore/exploreSlice';
 import type { StoredPart } from './persistence';
 import { storedCaptions } from './player/storedCaptions';
 import { storedPractice } from './practice/storedPractice';
@@ -9,5 +10,6 @@ export const STORED_PARTS: StoredPart[] = [
   storedAnswers,
   storedCards,
   storedCaptions,
+  storedSearches,
   ...storedPractice,
 ];

@@ -1,12 +1,18 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { FC, ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { FC, ReactElement, RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 
 const Gap: FC = () => <View style={styles.gap} />;
 
 /** A long list of cards, with the page's spacing, for a `<Page fixed>`. */
-export const CardList = <Item,>(props: FlashListProps<Item>): ReactElement => (
+export const CardList = <Item,>(
+  props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactElement => (
   <FlashList
     keyboardDismissMode="on-drag"
     keyboardShouldPersistTaps="handled"

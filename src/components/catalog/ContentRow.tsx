@@ -6,6 +6,8 @@ import { useWords } from '../../hooks/useWords';
 import { RADII, SHADOWS, SPACE, themedStyles } from '../../theme';
 import { AppText, Fill, Row, Touchable } from '../common';
 import { CardPoster } from './CardPoster';
+import { CardTags } from './CardTags';
+import { SaveButton } from './SaveButton';
 
 interface Props {
   card: ContentCard;
@@ -59,9 +61,10 @@ export const ContentRow: FC<Props> = memo(
                 {card.teacherName}
               </AppText>
             )}
+            {!compact && !card.withdrawn && <CardTags card={card} />}
           </Fill>
         </Touchable>
-        {trailing}
+        {trailing ?? <SaveButton card={card} />}
       </Row>
     );
   },

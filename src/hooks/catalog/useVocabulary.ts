@@ -1,6 +1,5 @@
 import type { Term } from '@remanso/core/model/vocabulary';
-import { useMemo } from 'react';
-import { CatalogService } from '../../services/catalog/CatalogService';
+import { selectTerms } from '../../store/catalog/selectors';
 import { useAppSelector } from '../useStore';
 import { useWords } from '../useWords';
 
@@ -10,13 +9,8 @@ interface Vocabulary {
   nameOf(id: string): string;
 }
 
-const selectAnswer = CatalogService.endpoints.vocabulary.select();
-
 export const useVocabulary = (): Vocabulary => {
-  const loaded = useAppSelector(state => selectAnswer(state).data);
+  const terms = useAppSelector(selectTerms);
   const { pick } = useWords();
-  return useMemo(() => {
-    const terms = loaded ?? {};
-    return { terms, nameOf: id => (terms[id] ? pick(terms[id].name) : '') };
-  }, [loaded, pick]);
+  return { terms, nameOf: id => (terms[id] ? pick(terms[id].name) : '') };
 };

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
+import type { FC } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import { SCREENS } from '../../navigation/screens';
+import { IconButton, TabTitle } from '../common';
+
+export const Greeting: FC = () => {
+  const { t, date } = useWords();
+  const navigation = useNavigation();
+  const now = useNow();
+  return (
+    <TabTitle
+      title={t('home.greeting.morning')}
+      overline={upperFirst(
+        date(now, { weekday: 'long', day: 'numeric', month: 'long' }),
+      )}
+    >
+      <IconButton
+        icon="bell-outline"
+        label={t('home.updates')}
+        onPress={() => navigation.navigate(SCREENS.updates)}
+      />
+      <IconButton
+        icon="cog-outline"
+        label={t('home.settings')}
+        onPress={() => navigation.navigate(SCREENS.settings)}
+      />
+    </TabTitle>
+  );
+};
