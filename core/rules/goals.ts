@@ -1,5 +1,11 @@
 import type { Benefit } from '../model/catalog';
-import type { DayTotals, Streaks, Week, WeekSpan } from '../model/goals';
+import type {
+  DayTotals,
+  GoalMetric,
+  Streaks,
+  Week,
+  WeekSpan,
+} from '../model/goals';
 import type { PracticeSession } from '../model/practice';
 import { toTenths } from './practice';
 
@@ -59,3 +65,9 @@ export const minutesByBenefit = (
   }
   return [...totals].sort(([, a], [, b]) => b - a);
 };
+
+/** In whole sessions or minutes, never rounded up into the target. */
+export const doneIn = (
+  week: Week,
+  metric: GoalMetric = week.goal?.metric ?? 'sessions',
+): number => Math.floor(week[metric]);

@@ -61,3 +61,17 @@ export const weekSpans = (
   }
   return spans;
 };
+
+export const daysOfWeek = (
+  date: LocalDate,
+  firstDay?: WeekStart,
+): LocalDate[] =>
+  Array.from({ length: 7 }, (_, day) =>
+    daysAfter(weekStartOf(date, firstDay), day),
+  );
+
+/** The whole weeks that cover a month such as 2027-01. */
+export const monthGrid = (month: string, firstDay?: WeekStart): LocalDate[][] =>
+  Array.from({ length: 6 }, (_, week) =>
+    daysOfWeek(daysAfter(`${month}-01`, 7 * week), firstDay),
+  ).filter(week => week.some(day => day.startsWith(month)));

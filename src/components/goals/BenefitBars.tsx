@@ -1,0 +1,59 @@
+import type { Benefit } from '@remanso/core/model/catalog';
+import { wholeMinutes } from '@remanso/core/rules/duration';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { BENEFIT_COLORS, SPACE } from '../../theme';
+import { BENEFIT_ICONS } from '../catalog/icons';
+import { AppText, Card, Fill, Icon, Row } from '../common';
+
+interface Props {
+  /** Most minutes first. */
+  benefits: [Benefit, number][];
+}
+
+export const BenefitBars: FC<Props> = ({ benefits }) => {
+  const { t } = useWords();
+  const most = benefits[0]?.[1] || 1;
+  return (
+    <Card>
+      <AppText variant="caption" tone="muted">
+        {t(benefits.length > 0 ? 'practice.lastWeeks' : 'practice.noBenefits')}
+      </AppText>
+      {benefits.map(([benefit, minutes]) => {
+        const paint = { backgroundColor: BENEFIT_COLORS[benefit] };
+        return (
+          <Row key={benefit} accessible gap={SPACE.cards}>
+            <View style={[styles.disc, paint]}>
+              <Icon name={BENEFIT_ICONS[benefit]} size={20} tone="onArt" />
+            </View>
+            <Fill>
+              <Row>
+                <Fill>
+                  <AppText variant="label">
+                    {t(`catalog.benefits.${benefit}`)}
+                  </AppText>
+                </Fill>
+                <AppText variant="caption" tone="muted">
+                  {t('common.minutes', { count: wholeMinutes(minutes * 60) })}
+                </AppText>
+              </Row>
+              <View
+                style={[
+                  styles.bar,
+                  paint,
+                  { width: `${(100 * minutes) / most}%` },
+                ]}
+              />
+            </Fill>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  disc: { padding: SPACE.chips, borderRadius: 999 },
+  bar: { height: 8, minWidth: 8, marginTop: 4, borderRadius: 4 },
+});
