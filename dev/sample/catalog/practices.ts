@@ -44,7 +44,7 @@ const OPENINGS: Words[] = [
   ],
 ];
 
-const ROUTES: Words[] = [
+const POSE_LISTS: Words[] = [
   ['Along the way: {poses}.', 'En el recorrido: {poses}.'],
   ['The sequence includes {poses}.', 'La secuencia incluye {poses}.'],
 ];
@@ -92,7 +92,7 @@ export const practiceFrom = (
       joined([
         random.pick(OPENINGS),
         PRACTICE_STYLES[style].about,
-        random.pick(ROUTES),
+        random.pick(POSE_LISTS),
       ]),
       slots,
     ),

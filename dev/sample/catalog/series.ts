@@ -1,4 +1,3 @@
-import { CEU_CATEGORIES } from '@remanso/core/model/catalog';
 import { groupBy, map, sortBy, sumBy, uniq } from 'lodash-es';
 import type { Random } from '../random';
 import { nameOf } from '../terms';
@@ -105,7 +104,8 @@ export const seriesDrafter = (
       description: fill(description, slots),
       ceuHours:
         type === 'course' ? Math.ceil(sumBy(lessons, minutesOf) / 30) / 2 : 0,
-      ceuCategory: random.pick(CEU_CATEGORIES),
+      ceuCategory:
+        lessons[0]!.type === 'meditation' ? 'humanities' : 'techniques',
     };
   };
 };

@@ -3,16 +3,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Context } from '../../backend/src/context';
-import { publish } from '../../backend/src/publishing/catalog/publish';
 import { storeMedia } from '../../backend/src/publishing/media/store';
-import type { SampleItem } from './catalog/item';
-import { publicationOf, type MediaShelf } from './publication';
+import type { MediaShelf } from './publication';
 
-/** Stores the items' media and publishes them. Doing it again changes only their dates. */
-export const publishCatalog = async (
+/** Lends a shelf that stores under MEDIA_DIR. Text goes through temporary files. */
+export const withMediaShelf = async <T>(
   context: Context,
-  items: SampleItem[],
-): Promise<void> => {
+  work: (shelf: MediaShelf) => Promise<T>,
+): Promise<T> => {
   const folder = await mkdtemp(join(tmpdir(), 'remanso-sample-'));
   const shelf: MediaShelf = {
     file: async (use, path) => (await storeMedia(context, use, path)).key,
@@ -25,8 +23,5 @@ export const publishCatalog = async (
       return shelf.file(use, path);
     },
   };
-  const publication = await publicationOf(items, context.now(), shelf).finally(
-    () => rm(folder, { recursive: true }),
-  );
-  await publish(context, publication);
+  return work(shelf).finally(() => rm(folder, { recursive: true }));
 };
