@@ -1,6 +1,7 @@
 import { followMembership } from './account/followMembership';
 import { keepVocabulary } from './catalog/keepVocabulary';
 import { followConnection } from './connection/followConnection';
+import { keepLearning } from './learning/keepLearning';
 import { keepPracticeSynced } from './practice/keepPracticeSynced';
 import type { Effect } from './types';
 
@@ -9,4 +10,5 @@ export const EFFECTS: Effect[] = [
   followMembership,
   keepVocabulary,
   keepPracticeSynced,
+  keepLearning,
 ];
