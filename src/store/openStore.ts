@@ -1,6 +1,7 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import type { Extra } from '../services/extra';
+import { createAccountHttp } from '../services/http/createAccountHttp';
 import { createHttp } from '../services/http/createHttp';
 import { EFFECTS } from './effects';
 import { createPersistence } from './persistence';
@@ -8,10 +9,12 @@ import { rootReducer } from './rootReducer';
 import { STORED_PARTS } from './storedParts';
 import type { AppStore } from './types';
 
+export type Host = Omit<Extra, 'http'>;
+
 export interface OpenedStore {
   userId: string | null;
   store: AppStore;
-  close(): void;
+  close?(): void;
   discardStored?(erase: boolean): Promise<void>;
 }
 
@@ -29,32 +32,43 @@ const createStore = (extraArgument: Extra): AppStore =>
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
 
+export const openVisitorStore = (host: Host): OpenedStore => ({
+  userId: null,
+  store: createStore({ ...host, http: createHttp(host.device.apiUrl) }),
+});
+
 /** Each account has a store and a client of its own, so nothing passes between two. */
-export const openStore = async (
-  userId: string | null,
-  host: Omit<Extra, 'http'>,
+export const openAccountStore = async (
+  userId: string,
+  host: Host,
+  firstAction?: UnknownAction,
 ): Promise<OpenedStore> => {
   const { apiUrl, vault, crashes } = host.device;
   const life = new AbortController();
-  const bearer = userId ? { vault, onRefused: () => host.leave() } : undefined;
-  const extra = { ...host, http: createHttp(apiUrl, life.signal, bearer) };
+  const http = createAccountHttp(apiUrl, life.signal, {
+    vault,
+    onEnded({ deleted }) {
+      if (!life.signal.aborted) {
+        host.leave({ erase: deleted });
+      }
+    },
+  });
+  const extra = { ...host, http };
   const store = createStore(extra);
-  crashes.identify(userId);
-  if (!userId) {
-    return { userId, store, close: () => life.abort() };
-  }
-
   const persistence = createPersistence(
     store,
     userId,
     STORED_PARTS,
     crashes.record,
   );
+
   await persistence.restore();
-  const stops = [
-    persistence.follow(),
-    ...EFFECTS.map(start => start(store, extra)),
-  ];
+  const stopStoring = persistence.follow();
+  if (firstAction) {
+    store.dispatch(firstAction);
+  }
+  const stops = [stopStoring, ...EFFECTS.map(start => start(store, extra))];
+
   return {
     userId,
     store,

@@ -1,7 +1,15 @@
-import type { Extra } from '../services/extra';
 import type { Device } from '../types/device';
-import { accountReceived } from './account/accountSlice';
-import { openStore, type OpenedStore } from './openStore';
+import {
+  accountReceived,
+  languageChosen,
+  selectLanguage,
+} from './account/accountSlice';
+import {
+  openAccountStore,
+  openVisitorStore,
+  type Host,
+  type OpenedStore,
+} from './openStore';
 import { storage } from './storage';
 
 // This key, not the keychain, says who is signed in: the keychain can be
@@ -19,28 +27,34 @@ export const createStoreHost = (device: Device): StoreHost => {
   let notify = (): void => {};
 
   const show = (next: OpenedStore): void => {
+    opened?.close?.();
     opened = next;
+    device.crashes.identify(next.userId);
     notify();
   };
 
-  const host: Omit<Extra, 'http'> = {
+  const host: Host = {
     device,
-    async enter({ accessToken, refreshToken, user, entitlement }) {
+    async enter({ accessToken, refreshToken, ...account }) {
+      const { id } = account.user;
       await device.vault.write({ accessToken, refreshToken });
-      await storage.setItem(SIGNED_IN_KEY, user.id);
-      const next = await openStore(user.id, host);
-      next.store.dispatch(accountReceived({ user, entitlement }));
-      opened?.close();
-      show(next);
+      await storage.setItem(SIGNED_IN_KEY, id);
+      show(await openAccountStore(id, host, accountReceived(account)));
     },
     async leave({ erase } = { erase: false }) {
-      opened?.close();
+      const left = opened;
+      const visitor = openVisitorStore(host);
+      if (left) {
+        visitor.store.dispatch(
+          languageChosen(selectLanguage(left.store.getState())),
+        );
+      }
+      show(visitor);
       await Promise.all([
         storage.removeItem(SIGNED_IN_KEY),
-        opened?.discardStored?.(erase),
+        left?.discardStored?.(erase),
         device.vault.clear(),
       ]).catch(device.crashes.record);
-      show(await openStore(null, host));
     },
   };
 
@@ -50,9 +64,9 @@ export const createStoreHost = (device: Device): StoreHost => {
       notify = onChange;
       storage
         .getItem(SIGNED_IN_KEY)
-        .then(userId => openStore(userId, host))
+        .then(id => (id ? openAccountStore(id, host) : openVisitorStore(host)))
         .then(show);
-      return () => opened?.close();
+      return () => opened?.close?.();
     },
   };
 };

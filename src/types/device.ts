@@ -2,6 +2,7 @@ import type { Tokens } from '@remanso/core/model/account';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { FileSaver } from './files';
+import type { SocialPrompts } from './social';
 
 export interface TokenVault {
   /** Null means that nothing is stored. A failed read rejects. */
@@ -40,6 +41,7 @@ export interface Device {
   apiUrl: string;
   clock: Clock;
   vault: TokenVault;
+  social: SocialPrompts;
   files: FileSaver;
   crashes: CrashReports;
   headphones: Headphones;

@@ -10,9 +10,13 @@ export const memoryVault = (tokens = null) => ({
   },
 });
 
+const dismissedPrompt = { worksWith: () => true, show: async () => null };
+
 export const createTestDevice = parts => ({
   clock: systemClock,
   vault: memoryVault({ accessToken: 'access', refreshToken: 'refresh' }),
+  social: { apple: dismissedPrompt, google: dismissedPrompt },
+  files: { save: async () => ({ status: 200 }) },
   crashes: { identify: () => {}, record: () => {} },
   headphones: { onUnplugged: () => () => {} },
   Gradient: ({ children }) => children,

@@ -1,4 +1,4 @@
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 
 const forApple = () =>
   string()
@@ -9,8 +9,6 @@ const forApple = () =>
     );
 
 export const signInSettings = object({
-  /** How many proxies stand in front, so that limits count the caller's own IP. */
-  PROXY_HOPS: number().integer().min(0).default(0),
   SMS_URL: string().trim(),
   SMS_KEY: string().trim(),
   GOOGLE_WEB_CLIENT_ID: string().trim(),

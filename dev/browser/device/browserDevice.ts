@@ -1,13 +1,17 @@
 import { systemClock } from '../../../src/config/systemClock';
 import type { Device } from '../../../src/types/device';
+import { createLocalSocial } from '../../device/localSocial';
 import { browserFiles } from './browserFiles';
 import { CssGradient } from './CssGradient';
 import { localVault } from './localVault';
 
+const apiUrl = `${window.location.origin}/api`;
+
 export const browserDevice: Device = {
-  apiUrl: `${window.location.origin}/api`,
+  apiUrl,
   clock: systemClock,
   vault: localVault,
+  social: createLocalSocial(apiUrl),
   files: browserFiles,
   crashes: {
     identify: () => {},

@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import { InboxSection } from './InboxSection';
+import { LoginsSection } from './LoginsSection';
 
 createRoot(document.getElementById('panel')!).render(
   <>
     <h1>Dev panel</h1>
     <InboxSection />
+    <LoginsSection />
   </>,
 );

@@ -17,3 +17,12 @@ export const toRequestError = (error: unknown): RequestError => {
 
 export const errorCode = (error: unknown): RequestError['code'] | undefined =>
   (error as Partial<RequestError> | undefined)?.code;
+
+/** The error's details, if it has that code. */
+export const detailsOf = <Details>(
+  error: unknown,
+  code: ErrorCode,
+): Details | undefined =>
+  errorCode(error) === code
+    ? (error as { details: Details }).details
+    : undefined;

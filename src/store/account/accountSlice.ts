@@ -6,20 +6,22 @@ import { AccountService } from '../../services/account/AccountService';
 
 interface AccountState {
   current: Account | null;
-  /** The language until Onboarding has saved one. */
-  visitorLanguage: Language;
+  /** Chosen on this phone, and in force until Onboarding has saved one. */
+  chosenLanguage?: Language;
+  systemLanguage: Language;
 }
 
 const initialState = (): AccountState => ({
   current: null,
-  visitorLanguage: Intl.DateTimeFormat()
+  systemLanguage: Intl.DateTimeFormat()
     .resolvedOptions()
     .locale.startsWith('es')
     ? 'es'
     : 'en',
 });
 
-const { account, changeProfile } = AccountService.endpoints;
+const { account, changeProfile, confirmPhone, removePhone } =
+  AccountService.endpoints;
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -27,6 +29,9 @@ export const accountSlice = createSlice({
   reducers: {
     accountReceived(state, { payload }: PayloadAction<Account | null>) {
       state.current = payload;
+    },
+    languageChosen(state, { payload }: PayloadAction<Language>) {
+      state.chosenLanguage = payload;
     },
     entitlementReceived({ current }, { payload }: PayloadAction<Entitlement>) {
       if (current) {
@@ -36,17 +41,25 @@ export const accountSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addMatcher(
-      isAnyOf(account.matchFulfilled, changeProfile.matchFulfilled),
+      isAnyOf(
+        account.matchFulfilled,
+        changeProfile.matchFulfilled,
+        confirmPhone.matchFulfilled,
+        removePhone.matchFulfilled,
+      ),
       (state, { payload }) => {
         state.current = payload;
       },
     ),
   selectors: {
     selectAccount: state => state.current,
-    selectLanguage: ({ current, visitorLanguage }) =>
-      current?.user.onboarded ? current.user.language : visitorLanguage,
+    selectLanguage: ({ current, chosenLanguage, systemLanguage }) =>
+      current?.user.onboarded
+        ? current.user.language
+        : (chosenLanguage ?? current?.user.language ?? systemLanguage),
   },
 });
 
-export const { accountReceived, entitlementReceived } = accountSlice.actions;
+export const { accountReceived, entitlementReceived, languageChosen } =
+  accountSlice.actions;
 export const { selectAccount, selectLanguage } = accountSlice.selectors;

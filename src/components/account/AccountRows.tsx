@@ -1,0 +1,47 @@
+import type { FC } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { useSaveFile } from '../../hooks/useSaveFile';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useWords } from '../../hooks/useWords';
+import { useSignInMethodsQuery } from '../../services/account/SignInService';
+import { signOut } from '../../store/account/signOut';
+import { Card, ListRow } from '../common';
+import { DeletionRow } from './DeletionRow';
+import { PhoneRow } from './PhoneRow';
+
+const DATA_FILE = {
+  path: '/me/export',
+  name: 'remanso-data.json',
+  mimeType: 'application/json',
+};
+
+export const AccountRows: FC = () => {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const { phone } = useAccount().user;
+  const { data: methods } = useSignInMethodsQuery();
+  const { save, saving } = useSaveFile();
+
+  return (
+    <Card rows>
+      {(methods?.sms || phone) && <PhoneRow phone={phone} />}
+      <ListRow
+        icon="download-outline"
+        title={t('account.settings.download')}
+        line={t(
+          saving
+            ? 'account.settings.downloading'
+            : 'account.settings.downloadLine',
+        )}
+        disabled={saving}
+        onPress={() => save(DATA_FILE)}
+      />
+      <ListRow
+        icon="logout"
+        title={t('account.settings.signOut')}
+        onPress={() => dispatch(signOut())}
+      />
+      <DeletionRow />
+    </Card>
+  );
+};

@@ -1,0 +1,69 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { CodeChannel } from '@remanso/core/model/signIn';
+import { emailSchema, type CodeRequest } from '@remanso/core/validation/signIn';
+import type { FC } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { useSignInMethodsQuery } from '../../services/account/SignInService';
+import { Button, FormField, Note } from '../common';
+
+interface Props {
+  suggested?: string;
+  busy: boolean;
+  error?: unknown;
+  onAsk: (request: CodeRequest) => void;
+}
+
+export const EmailForm: FC<Props> = ({
+  suggested = '',
+  busy,
+  error,
+  onAsk,
+}) => {
+  const { t, explain, language } = useWords();
+  const { data: methods } = useSignInMethodsQuery();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(emailSchema),
+    values: { email: suggested },
+  });
+  const askBy = (channel: CodeChannel): (() => void) =>
+    handleSubmit(({ email }) => onAsk({ email, channel, language }));
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="email"
+        icon="email-outline"
+        label={t('account.signIn.email')}
+        invalidText={t('account.signIn.emailInvalid')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={askBy('email')}
+      />
+      {error !== undefined && <Note danger text={explain(error)} />}
+      <Button
+        label={t('account.code.send')}
+        busy={busy}
+        onPress={askBy('email')}
+      />
+      {methods?.sms && (
+        <Button
+          kind="plain"
+          label={t('account.signIn.textIt')}
+          disabled={busy}
+          style={styles.link}
+          onPress={askBy('sms')}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -10 },
+});
