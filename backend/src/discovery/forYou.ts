@@ -4,54 +4,54 @@ import type {
   Recommendation,
   TimeOfDay,
 } from '@remanso/core/model/discovery';
+import { getTimeOfDay } from '@remanso/core/rules/timeOfDay';
 import { compact, groupBy, maxBy, uniqBy, zip } from 'lodash-es';
 import type { Tag } from '../search/concepts';
 import { pageOf, ranksOf } from '../search/order';
 import type { Taste } from './taste';
 
-/** Why the items that carry a tag may please. */
-type Lead = [tag: Tag, reason: Reason];
+/** A tag to recommend items by, and the reason shown on their cards. */
+type Criterion = [tag: Tag, reason: Reason];
 
 const ROW_LENGTH = 10;
 
-const TIMES: { untilHour: number; time: TimeOfDay; benefit: Benefit }[] = [
-  { untilHour: 5, time: 'night', benefit: 'sleep' },
-  { untilHour: 12, time: 'morning', benefit: 'waking-energised' },
-  { untilHour: 18, time: 'afternoon', benefit: 'focus' },
-  { untilHour: 21, time: 'evening', benefit: 'calm' },
-  { untilHour: 24, time: 'night', benefit: 'sleep' },
-];
+const BENEFIT_BY_TIME: Record<TimeOfDay, Benefit> = {
+  morning: 'waking-energised',
+  afternoon: 'focus',
+  evening: 'calm',
+  night: 'sleep',
+};
 
 /** The value that comes up most, if any comes up twice. */
 const favourite = (values: (string | null)[]): string | undefined =>
   maxBy(Object.values(groupBy(compact(values))), 'length')?.[1];
 
-const leadsOf = ({ user, history }: Taste, hour: number): Lead[] => {
-  const { time, benefit: timely } = TIMES.find(
-    ({ untilHour }) => hour < untilHour,
-  )!;
-  const leads: Lead[] = [[`benefit:${timely}`, { kind: 'time', time }]];
+const getCriteria = ({ user, history }: Taste, hour: number): Criterion[] => {
+  const time = getTimeOfDay(hour);
+  const criteria: Criterion[] = [
+    [`benefit:${BENEFIT_BY_TIME[time]}`, { kind: 'time', time }],
+  ];
   const teacher = favourite(history.map(({ teacherId }) => teacherId));
   const teacherName = history.find(
     ({ teacherId }) => teacherId === teacher,
   )?.teacherName;
   if (teacherName) {
-    leads.push([`teacher:${teacher}`, { kind: 'teacher', teacherName }]);
+    criteria.push([`teacher:${teacher}`, { kind: 'teacher', teacherName }]);
   }
   const style = favourite(history.flatMap(({ styles }) => styles));
   if (style) {
-    leads.push([`style:${style}`, { kind: 'style', style }]);
+    criteria.push([`style:${style}`, { kind: 'style', style }]);
   }
   for (const benefit of user.interests) {
-    leads.push([`benefit:${benefit}`, { kind: 'interest', benefit }]);
+    criteria.push([`benefit:${benefit}`, { kind: 'interest', benefit }]);
   }
   return [
-    ...leads,
+    ...criteria,
     [`level:${user.level}`, { kind: 'level', level: user.level }],
   ];
 };
 
-/** Classes that were not practised lately, taken from each lead in turn. */
+/** Classes that were not practised lately, taken from each criterion in turn. */
 export const recommend = (taste: Taste, hour: number): Recommendation[] => {
   const { index, user, language, suitable, practised } = taste;
   const { tagged, listings } = index;
@@ -62,7 +62,7 @@ export const recommend = (taste: Taste, hour: number): Recommendation[] => {
     tagged.anyOf([`language:${language}`]),
     tagged.anyOf([`level:${user.level}`]),
   ];
-  const offers = leadsOf(taste, hour).map(([tag, reason]) => {
+  const offers = getCriteria(taste, hour).map(([tag, reason]) => {
     const items = tagged.anyOf([tag]).intersection(classes);
     return pageOf(
       ranksOf(index, items, preferred, 'relevance'),

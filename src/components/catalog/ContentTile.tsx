@@ -3,6 +3,8 @@ import type { FC, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useOpenItem } from '../../hooks/catalog/useOpenItem';
+import { useTimeLeft } from '../../hooks/catalog/useTimeLeft';
+import { useWords } from '../../hooks/useWords';
 import { RADII, SHADOWS, SPACE, themedStyles } from '../../theme';
 import { AppText, Touchable } from '../common';
 import { CardPoster } from './CardPoster';
@@ -12,24 +14,23 @@ interface Props {
   card: ContentCard;
   /** Why it is shown. */
   reason?: string;
-  /** In place of its length. */
-  standing?: string;
+  /** Completion of a course or article; replaces the duration label. */
   percent?: number;
   /** In place of the save button. */
   action?: ReactNode;
 }
 
 /** A card for a row that scrolls sideways. */
-export const ContentTile: FC<Props> = ({
-  card,
-  reason,
-  standing,
-  percent,
-  action,
-}) => {
+export const ContentTile: FC<Props> = ({ card, reason, percent, action }) => {
   const styles = useStyles();
   const words = useCardWords();
   const open = useOpenItem();
+  const { t } = useWords();
+  const timeLeft = useTimeLeft(card);
+  const progressLabel =
+    percent === undefined
+      ? timeLeft
+      : t('home.percent', { percent: Math.round(percent) });
   return (
     <View style={styles.tile}>
       <Touchable style={styles.body} onPress={() => open(card)}>
@@ -45,7 +46,7 @@ export const ContentTile: FC<Props> = ({
           </AppText>
           <View style={styles.besideAction}>
             <AppText variant="caption" tone="muted">
-              {words.kind(card)} · {standing ?? words.length(card)}
+              {words.kind(card)} · {progressLabel ?? words.length(card)}
             </AppText>
             <AppText variant="caption" tone="muted" numberOfLines={1}>
               {card.teacherName}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getTimeOfDay } from '@remanso/core/rules/timeOfDay';
 import upperFirst from 'lodash/upperFirst';
 import type { FC } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -12,7 +13,7 @@ export const Greeting: FC = () => {
   const now = useNow();
   return (
     <TabTitle
-      title={t('home.greeting.morning')}
+      title={t(`home.greeting.${getTimeOfDay(now.getHours())}`)}
       overline={upperFirst(
         date(now, { weekday: 'long', day: 'numeric', month: 'long' }),
       )}
