@@ -2,6 +2,8 @@ import type { Tokens } from '@remanso/core/model/account';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { FileSaver } from './files';
+import type { HtmlViewProps } from './htmlView';
+import type { Sharing } from './sharing';
 import type { SocialPrompts } from './social';
 
 export interface TokenVault {
@@ -43,7 +45,9 @@ export interface Device {
   vault: TokenVault;
   social: SocialPrompts;
   files: FileSaver;
+  sharing: Sharing;
   crashes: CrashReports;
   headphones: Headphones;
   Gradient: ComponentType<GradientProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
 }

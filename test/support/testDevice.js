@@ -17,8 +17,10 @@ export const createTestDevice = parts => ({
   vault: memoryVault({ accessToken: 'access', refreshToken: 'refresh' }),
   social: { apple: dismissedPrompt, google: dismissedPrompt },
   files: { save: async () => ({ status: 200 }) },
+  sharing: { shareImage: async () => {}, saveImage: async () => true },
   crashes: { identify: () => {}, record: () => {} },
   headphones: { onUnplugged: () => () => {} },
   Gradient: ({ children }) => children,
+  HtmlView: () => null,
   ...parts,
 });

@@ -2,7 +2,9 @@ import { systemClock } from '../../../src/config/systemClock';
 import type { Device } from '../../../src/types/device';
 import { createLocalSocial } from '../../device/localSocial';
 import { browserFiles } from './browserFiles';
+import { browserSharing } from './browserSharing';
 import { CssGradient } from './CssGradient';
+import { FrameHtmlView } from './FrameHtmlView';
 import { localVault } from './localVault';
 
 const apiUrl = `${window.location.origin}/api`;
@@ -13,10 +15,12 @@ export const browserDevice: Device = {
   vault: localVault,
   social: createLocalSocial(apiUrl),
   files: browserFiles,
+  sharing: browserSharing,
   crashes: {
     identify: () => {},
     record: error => console.warn('Crash report:', error),
   },
   headphones: { onUnplugged: () => () => {} },
   Gradient: CssGradient,
+  HtmlView: FrameHtmlView,
 };
