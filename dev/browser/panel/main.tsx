@@ -1,11 +1,13 @@
 import { createRoot } from 'react-dom/client';
 import { InboxSection } from './InboxSection';
 import { LoginsSection } from './LoginsSection';
+import { TeacherRequestsSection } from './TeacherRequestsSection';
 
 createRoot(document.getElementById('panel')!).render(
   <>
     <h1>Dev panel</h1>
     <InboxSection />
     <LoginsSection />
+    <TeacherRequestsSection />
   </>,
 );
