@@ -5,6 +5,7 @@ import { cardsSlice } from './catalog/cardsSlice';
 import { captionsSlice } from './player/captionsSlice';
 import { exploreSlice } from './explore/exploreSlice';
 import { practiceSlice } from './practice/practiceSlice';
+import { updatesSlice } from './updates/updatesSlice';
 
 export const rootReducer = combineSlices(
   api,
@@ -13,4 +14,5 @@ export const rootReducer = combineSlices(
   captionsSlice,
   exploreSlice,
   practiceSlice,
+  updatesSlice,
 );

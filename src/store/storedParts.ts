@@ -4,6 +4,7 @@ import { storedSearches } from './explore/exploreSlice';
 import type { StoredPart } from './persistence';
 import { storedCaptions } from './player/storedCaptions';
 import { storedPractice } from './practice/storedPractice';
+import { storedUpdates } from './updates/storedUpdates';
 
 export const STORED_PARTS: StoredPart[] = [
   storedAccount,
@@ -11,5 +12,6 @@ export const STORED_PARTS: StoredPart[] = [
   storedCards,
   storedCaptions,
   storedSearches,
+  storedUpdates,
   ...storedPractice,
 ];
