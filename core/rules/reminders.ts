@@ -4,43 +4,51 @@ import type { Week } from '../model/goals';
 import type { Entitlement } from '../model/membership';
 import { localDateOf } from './weeks';
 
-/** A phone holds about 50 pending notifications. */
-const DAYS_AHEAD = 28;
+/** Keeps a daily schedule under Android's limit of 50 pending triggers. */
+const SCHEDULED_DAY_COUNT = 42;
 const TRIAL_NOTICE_DAYS = 2;
 
 export interface ReminderSchedule {
-  /** From 0, Sunday, to 6. */
+  /** 0 (Sunday) to 6 (Saturday). */
   weekdays: number[];
   hours: number;
   minutes: number;
 }
 
-export const atTimeOf = (
+/** Returns the schedule's local time of day on the date of `day`. */
+export const getReminderTimeOn = (
   { hours, minutes }: ReminderSchedule,
   day: Date,
 ): Date => set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
 
-/** Single moments, since a repeating alarm drifts by an hour when the clocks change. */
-export const practiceReminderTimes = (
+/** Returns one-off times, because a repeating alarm shifts by an hour at a DST transition. */
+export const getPracticeReminderTimes = (
   schedule: ReminderSchedule,
-  { goal, met, end }: Week,
+  currentWeek: Week,
   now: number,
-): Date[] =>
-  Array.from({ length: goal ? DAYS_AHEAD : 0 }, (_, day) =>
-    atTimeOf(schedule, addDays(now, day)),
+): Date[] => {
+  if (!currentWeek.goal) {
+    return [];
+  }
+  const firstDate = currentWeek.met ? currentWeek.end : localDateOf(now);
+  return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayOffset) =>
+    getReminderTimeOn(schedule, addDays(now, dayOffset)),
   ).filter(
     time =>
       time.getTime() > now &&
-      schedule.weekdays.includes(time.getDay()) &&
-      !(met && localDateOf(time) < end),
+      localDateOf(time) >= firstDate &&
+      schedule.weekdays.includes(time.getDay()),
   );
+};
 
-export const trialReminderTimes = (
+/** Returns null outside a trial, or once the reminder time has passed. */
+export const getTrialReminderTime = (
   { status, trialEndsAt }: Entitlement,
   now: number,
-): Date[] =>
-  status === 'trial' && trialEndsAt
-    ? [addDays(trialEndsAt, -TRIAL_NOTICE_DAYS)].filter(
-        time => time.getTime() > now,
-      )
-    : [];
+): Date | null => {
+  if (status !== 'trial' || !trialEndsAt) {
+    return null;
+  }
+  const time = addDays(trialEndsAt, -TRIAL_NOTICE_DAYS);
+  return time.getTime() > now ? time : null;
+};

@@ -6,24 +6,30 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
 import { LIGHT } from '../theme';
-import type { Reminder, Reminders } from '../types/reminders';
+import type { Reminder, ReminderScheduler } from '../types/reminders';
 
-// A tap only opens the app, but notifee wants a handler from launch.
+const CHANNEL_ID = 'reminders';
+
+// A press only opens the app, but notifee warns if no handler is registered.
 notifee.onBackgroundEvent(async () => {});
 
-const allows = ({ authorizationStatus }: NotificationSettings): boolean =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+const isAuthorized = (settings: NotificationSettings): boolean =>
+  settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-const add = async ({ at, category, ...content }: Reminder): Promise<void> => {
-  const channelId = await notifee.createChannel({
-    id: 'reminders',
-    name: category,
-  });
+const createTrigger = async (reminder: Reminder): Promise<void> => {
+  const { id, title, body, timestamp, channelName } = reminder;
+  await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+  // notifee throws if `timestamp` has passed since the list was computed.
+  if (timestamp <= Date.now()) {
+    return;
+  }
   await notifee.createTriggerNotification(
     {
-      ...content,
+      id,
+      title,
+      body,
       android: {
-        channelId,
+        channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         color: LIGHT.brand,
         pressAction: { id: 'default' },
@@ -32,25 +38,33 @@ const add = async ({ at, category, ...content }: Reminder): Promise<void> => {
     },
     {
       type: TriggerType.TIMESTAMP,
-      timestamp: at,
-      // An inexact alarm, which needs no permission of its own.
+      timestamp,
+      // An inexact alarm does not require SCHEDULE_EXACT_ALARM.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },
   );
 };
 
-let lastChange = Promise.resolve();
+const replaceTriggers = async (nextReminders: Reminder[]): Promise<void> => {
+  await notifee.cancelTriggerNotifications();
+  for (const reminder of nextReminders) {
+    await createTrigger(reminder);
+  }
+};
 
-export const reminders: Reminders = {
-  isAllowed: async () => allows(await notifee.getNotificationSettings()),
-  ask: async () => allows(await notifee.requestPermission()),
-  schedule(list) {
-    const replace = async (): Promise<void> => {
-      await notifee.cancelTriggerNotifications();
-      await Promise.all(list.map(add));
-    };
-    lastChange = lastChange.then(replace, replace);
-    return lastChange;
+let pendingUpdate = Promise.resolve();
+
+export const reminders: ReminderScheduler = {
+  hasPermission: async () =>
+    isAuthorized(await notifee.getNotificationSettings()),
+  requestPermission: async () =>
+    isAuthorized(await notifee.requestPermission()),
+  replaceReminders(nextReminders) {
+    const runUpdate = (): Promise<void> => replaceTriggers(nextReminders);
+    // Runs after the previous update, whether it resolved or rejected.
+    pendingUpdate = pendingUpdate.then(runUpdate, runUpdate);
+    return pendingUpdate;
   },
+  // notifee.openNotificationSettings() is a no-op on iOS.
   openSystemSettings: () => Linking.openSettings(),
 };

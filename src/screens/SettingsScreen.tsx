@@ -3,6 +3,7 @@ import { AccountRows } from '../components/account/AccountRows';
 import { ProfileRow } from '../components/account/ProfileRow';
 import { LEVEL_ICONS } from '../components/catalog/icons';
 import { Card, ListRow, Page, Section, TopBar } from '../components/common';
+import { NotificationsSection } from '../components/reminders/NotificationsSection';
 import { useAccount } from '../hooks/useAccount';
 import { useWords } from '../hooks/useWords';
 import { LANGUAGE_NAMES } from '../i18n/languageNames';
@@ -61,6 +62,7 @@ export const SettingsScreen: FC<ScreenProps<'Settings'>> = ({ navigation }) => {
           />
         </Card>
       </Section>
+      <NotificationsSection />
       <Section title={t('account.settings.account')}>
         <AccountRows />
       </Section>

@@ -3,6 +3,7 @@ import { keepVocabulary } from './catalog/keepVocabulary';
 import { followConnection } from './connection/followConnection';
 import { keepLearning } from './learning/keepLearning';
 import { keepPracticeSynced } from './practice/keepPracticeSynced';
+import { scheduleReminders } from './reminders/scheduleReminders';
 import type { Effect } from './types';
 
 export const EFFECTS: Effect[] = [
@@ -10,5 +11,6 @@ export const EFFECTS: Effect[] = [
   followMembership,
   keepVocabulary,
   keepPracticeSynced,
+  scheduleReminders,
   keepLearning,
 ];

@@ -5,6 +5,7 @@ import { cardsSlice } from './catalog/cardsSlice';
 import { captionsSlice } from './player/captionsSlice';
 import { exploreSlice } from './explore/exploreSlice';
 import { practiceSlice } from './practice/practiceSlice';
+import { remindersSlice } from './reminders/remindersSlice';
 import { updatesSlice } from './updates/updatesSlice';
 
 export const rootReducer = combineSlices(
@@ -14,5 +15,6 @@ export const rootReducer = combineSlices(
   captionsSlice,
   exploreSlice,
   practiceSlice,
+  remindersSlice,
   updatesSlice,
 );

@@ -54,6 +54,7 @@ export const createStoreHost = (device: Device): StoreHost => {
         storage.removeItem(SIGNED_IN_KEY),
         left?.discardStored?.(erase),
         device.vault.clear(),
+        device.reminders.replaceReminders([]),
       ]).catch(device.crashes.record);
     },
   };

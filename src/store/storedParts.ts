@@ -4,6 +4,7 @@ import { storedSearches } from './explore/exploreSlice';
 import type { StoredPart } from './persistence';
 import { storedCaptions } from './player/storedCaptions';
 import { storedPractice } from './practice/storedPractice';
+import { storedReminders } from './reminders/storedReminders';
 import { storedUpdates } from './updates/storedUpdates';
 
 export const STORED_PARTS: StoredPart[] = [
@@ -13,5 +14,6 @@ export const STORED_PARTS: StoredPart[] = [
   storedCaptions,
   storedSearches,
   storedUpdates,
+  storedReminders,
   ...storedPractice,
 ];

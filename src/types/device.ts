@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { FileSaver } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { Sharing } from './sharing';
+import type { ReminderScheduler } from './reminders';
 import type { SocialPrompts } from './social';
 
 export interface TokenVault {
@@ -46,6 +47,7 @@ export interface Device {
   social: SocialPrompts;
   files: FileSaver;
   sharing: Sharing;
+  reminders: ReminderScheduler;
   crashes: CrashReports;
   headphones: Headphones;
   Gradient: ComponentType<GradientProps>;

@@ -1,19 +1,19 @@
 export interface Reminder {
   id: string;
-  /** By the phone's clock, in milliseconds since 1970. */
-  at: number;
+  /** Trigger time on the device clock, in milliseconds since the Unix epoch. */
+  timestamp: number;
   title: string;
   body: string;
-  /** What the system's settings call this kind of notification. */
-  category: string;
+  /** Localized name of the Android notification channel. */
+  channelName: string;
 }
 
-export interface Reminders {
-  /** Whether the system lets the app notify. It never prompts. */
-  isAllowed(): Promise<boolean>;
-  /** Prompts, unless the system already has the answer. */
-  ask(): Promise<boolean>;
-  /** Replaces all that is scheduled. Calls take effect in order. */
-  schedule(reminders: Reminder[]): Promise<void>;
+export interface ReminderScheduler {
+  /** Reads the notification permission without prompting. */
+  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt, unless the user has already answered it. */
+  requestPermission(): Promise<boolean>;
+  /** Replaces every scheduled reminder. Concurrent calls apply in call order. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
   openSystemSettings(): Promise<void>;
 }

@@ -18,6 +18,12 @@ export const createTestDevice = parts => ({
   social: { apple: dismissedPrompt, google: dismissedPrompt },
   files: { save: async () => ({ status: 200 }) },
   sharing: { shareImage: async () => {}, saveImage: async () => true },
+  reminders: {
+    hasPermission: async () => false,
+    requestPermission: async () => false,
+    replaceReminders: async () => {},
+    openSystemSettings: async () => {},
+  },
   crashes: { identify: () => {}, record: () => {} },
   headphones: { onUnplugged: () => () => {} },
   Gradient: ({ children }) => children,

@@ -2,6 +2,7 @@ import { systemClock } from '../../../src/config/systemClock';
 import type { Device } from '../../../src/types/device';
 import { createLocalSocial } from '../../device/localSocial';
 import { browserFiles } from './browserFiles';
+import { browserReminders } from './browserReminders';
 import { browserSharing } from './browserSharing';
 import { CssGradient } from './CssGradient';
 import { FrameHtmlView } from './FrameHtmlView';
@@ -15,6 +16,7 @@ export const browserDevice: Device = {
   vault: localVault,
   social: createLocalSocial(apiUrl),
   files: browserFiles,
+  reminders: browserReminders,
   sharing: browserSharing,
   crashes: {
     identify: () => {},

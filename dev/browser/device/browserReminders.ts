@@ -1,39 +1,41 @@
-import type { Reminder, Reminders } from '../../../src/types/reminders';
+import type { Reminder, ReminderScheduler } from '../../../src/types/reminders';
 
-const KEY = 'reminders';
+const STORAGE_KEY = 'reminders';
 
-/** What a phone's system would hold. The dev panel shows it and sets `denies`. */
-export interface ReminderSystem {
-  asked: boolean;
-  denies: boolean;
-  settingsOpened: boolean;
+/** Simulates the operating system's notification state. The dev panel reads and edits it. */
+export interface NotificationState {
+  wasPermissionRequested: boolean;
+  isDenied: boolean;
+  wereSettingsOpened: boolean;
   scheduled: Reminder[];
 }
 
-export const readReminderSystem = (): ReminderSystem => ({
-  asked: false,
-  denies: false,
-  settingsOpened: false,
+export const readNotificationState = (): NotificationState => ({
+  wasPermissionRequested: false,
+  isDenied: false,
+  wereSettingsOpened: false,
   scheduled: [],
-  ...JSON.parse(localStorage.getItem(KEY) ?? '{}'),
+  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
 });
 
-export const changeReminderSystem = (change: Partial<ReminderSystem>): void =>
+export const updateNotificationState = (
+  changes: Partial<NotificationState>,
+): void =>
   localStorage.setItem(
-    KEY,
-    JSON.stringify({ ...readReminderSystem(), ...change }),
+    STORAGE_KEY,
+    JSON.stringify({ ...readNotificationState(), ...changes }),
   );
 
-export const browserReminders: Reminders = {
-  async isAllowed() {
-    const { asked, denies } = readReminderSystem();
-    return asked && !denies;
+export const browserReminders: ReminderScheduler = {
+  async hasPermission() {
+    const { wasPermissionRequested, isDenied } = readNotificationState();
+    return wasPermissionRequested && !isDenied;
   },
-  ask() {
-    changeReminderSystem({ asked: true });
-    return browserReminders.isAllowed();
+  requestPermission() {
+    updateNotificationState({ wasPermissionRequested: true });
+    return browserReminders.hasPermission();
   },
-  schedule: async scheduled => changeReminderSystem({ scheduled }),
+  replaceReminders: async scheduled => updateNotificationState({ scheduled }),
   openSystemSettings: async () =>
-    changeReminderSystem({ settingsOpened: true }),
+    updateNotificationState({ wereSettingsOpened: true }),
 };

@@ -1,50 +1,59 @@
 import type { FC } from 'react';
 import {
-  changeReminderSystem,
-  readReminderSystem,
-  type ReminderSystem,
+  readNotificationState,
+  updateNotificationState,
+  type NotificationState,
 } from '../device/browserReminders';
 import { usePolled } from './usePolled';
 
-const WHEN = new Intl.DateTimeFormat('en', {
+const TIME_FORMAT = new Intl.DateTimeFormat('en', {
   dateStyle: 'full',
   timeStyle: 'short',
 });
 
-const read = async (): Promise<ReminderSystem> => readReminderSystem();
+const pollState = async (): Promise<NotificationState> =>
+  readNotificationState();
 
-const answer = (denies: boolean): void => {
-  changeReminderSystem({ denies, settingsOpened: false });
-  // A phone's app reads the permission again on its return from the settings.
+const setPermissionDenied = (isDenied: boolean): void => {
+  updateNotificationState({ isDenied, wereSettingsOpened: false });
+  // The app reads the permission only at launch and on return to the foreground.
   document.querySelector('iframe')?.contentWindow?.location.reload();
 };
 
 export const RemindersSection: FC = () => {
-  const { asked, denies, settingsOpened, scheduled } =
-    usePolled(read) ?? readReminderSystem();
+  const { wasPermissionRequested, isDenied, wereSettingsOpened, scheduled } =
+    usePolled(pollState) ?? readNotificationState();
   return (
     <section aria-label="Reminders">
       <h2>Reminders</h2>
       <p>
-        {asked
+        {wasPermissionRequested
           ? 'The phone’s notification permission:'
           : 'When the app asks, after the first goal, the phone will:'}
       </p>
       <div className="buttons">
-        <button aria-pressed={!denies} onClick={() => answer(false)}>
+        <button
+          aria-pressed={!isDenied}
+          onClick={() => setPermissionDenied(false)}
+        >
           Allow
         </button>
-        <button aria-pressed={denies} onClick={() => answer(true)}>
+        <button
+          aria-pressed={isDenied}
+          onClick={() => setPermissionDenied(true)}
+        >
           Deny
         </button>
       </div>
-      {settingsOpened && <strong>The app opened the system settings.</strong>}
+      {wereSettingsOpened && (
+        <strong>The app opened the system settings.</strong>
+      )}
       {scheduled.length === 0 && <p>Nothing is scheduled.</p>}
       <ul>
-        {scheduled.map(({ id, at, title }) => (
+        {scheduled.map(({ id, timestamp, title }) => (
           <li key={id}>
             <strong>{title}</strong>
-            <p>{WHEN.format(at)}</p>
+            <p>{TIME_FORMAT.format(timestamp)}</p>
           </li>
         ))}
       </ul>

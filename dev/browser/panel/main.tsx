@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { InboxSection } from './InboxSection';
 import { LoginsSection } from './LoginsSection';
+import { RemindersSection } from './RemindersSection';
 import { TeacherRequestsSection } from './TeacherRequestsSection';
 
 createRoot(document.getElementById('panel')!).render(
@@ -9,5 +10,6 @@ createRoot(document.getElementById('panel')!).render(
     <InboxSection />
     <LoginsSection />
     <TeacherRequestsSection />
+    <RemindersSection />
   </>,
 );

@@ -9,11 +9,10 @@ import { useWords } from '../../hooks/useWords';
 import { deleteSession } from '../../store/practice/actions';
 import { SPACE } from '../../theme';
 import { CardList } from '../catalog/CardList';
-import { ConfirmSheet, IconButton } from '../common';
+import { ConfirmSheet, IconButton, Waiting } from '../common';
 import { DayHeading } from './DayHeading';
 import { ListedRow } from './ListedRow';
 import { NothingYet } from './NothingYet';
-import { Waiting } from './Waiting';
 
 export const HistoryList: FC = () => {
   const { t, date } = useWords();

@@ -3,8 +3,7 @@ import type { FC } from 'react';
 import type { PracticePull } from '../../hooks/practice/usePracticePull';
 import { useWords } from '../../hooks/useWords';
 import { SCREENS } from '../../navigation/screens';
-import { EmptyNotice, type IconName } from '../common';
-import { Waiting } from './Waiting';
+import { EmptyNotice, Waiting, type IconName } from '../common';
 
 interface Props {
   pull: PracticePull;

@@ -62,6 +62,7 @@ const en = {
     deleteLine: 'It will no longer count toward your goal or your streak.',
   },
   reminders: {
+    section: 'Notifications',
     title: 'Reminders',
     untilMet: 'They pause for the week once your goal is met.',
     needsGoal: 'Set a weekly goal in Progress to get practice reminders.',
@@ -153,6 +154,7 @@ const es: typeof en = {
     deleteLine: 'Dejará de contar para tu meta y tu racha.',
   },
   reminders: {
+    section: 'Notificaciones',
     title: 'Recordatorios',
     untilMet: 'Se pausan el resto de la semana cuando cumples tu meta.',
     needsGoal: 'Elige una meta semanal en Progreso para recibirlos.',
