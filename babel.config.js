@@ -1,3 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['API_URL'] }],
+  ],
 };

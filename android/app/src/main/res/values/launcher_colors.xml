@@ -1,0 +1,3 @@
+<resources>
+    <color name="launcher_background">#28795D</color>
+</resources>
