@@ -201,6 +201,25 @@ CREATE TABLE "enrollments" (
 	CONSTRAINT "enrollments_userId_courseId_unique" UNIQUE("user_id","course_id")
 );
 --> statement-breakpoint
+CREATE TABLE "playlist_items" (
+	"playlist_id" uuid NOT NULL,
+	"content_id" text NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "playlist_items_playlist_id_content_id_pk" PRIMARY KEY("playlist_id","content_id"),
+	CONSTRAINT "playlist_items_playlistId_position_unique" UNIQUE("playlist_id","position"),
+	CONSTRAINT "playlist_items_position" CHECK ("playlist_items"."position" between 0 and 49)
+);
+--> statement-breakpoint
+CREATE TABLE "playlists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"theme" text DEFAULT '' NOT NULL,
+	"pose_tags" text[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "playlists_name_length" CHECK (char_length("playlists"."name") between 1 and 60)
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"store" text NOT NULL,
@@ -377,6 +396,9 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_content_items_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_items" ADD CONSTRAINT "playlist_items_playlist_id_playlists_id_fk" FOREIGN KEY ("playlist_id") REFERENCES "public"."playlists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_items" ADD CONSTRAINT "playlist_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlists" ADD CONSTRAINT "playlists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playback_progress" ADD CONSTRAINT "playback_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playback_progress" ADD CONSTRAINT "playback_progress_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -398,6 +420,7 @@ CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> 
 CREATE INDEX "content_items_revision_index" ON "content_items" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "course_lessons_lesson_id_index" ON "course_lessons" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "enrollments_course_id_index" ON "enrollments" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "playlists_user_id_index" ON "playlists" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_replaces_index" ON "subscriptions" USING btree ("replaces");--> statement-breakpoint
 CREATE INDEX "subscriptions_period_id_index" ON "subscriptions" USING btree ("period_id");--> statement-breakpoint
