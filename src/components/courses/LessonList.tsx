@@ -1,0 +1,47 @@
+import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
+import { isLocked } from '@remanso/core/rules/access';
+import type { FC } from 'react';
+import { useLessonLabels } from '../../hooks/learning/useLessonLabels';
+import { useEnroll } from '../../hooks/learning/useEnroll';
+import { useOpenLesson } from '../../hooks/learning/useOpenLesson';
+import { useStanding } from '../../hooks/learning/useStanding';
+import { useIsMember } from '../../hooks/useAccount';
+import { Card, Section } from '../common';
+import { LessonRow } from './LessonRow';
+
+interface Props {
+  course: ContentItem;
+}
+
+export const LessonList: FC<Props> = ({ course }) => {
+  const { listTitle, getOrdinalLabel } = useLessonLabels(course);
+  const { completedIds, enrolled } = useStanding(course);
+  const { enrollInCourse } = useEnroll(course.id);
+  const locked = isLocked(course, useIsMember());
+  const openLesson = useOpenLesson();
+
+  const handleLessonPress = (lesson: ContentCard): void => {
+    // Implicit enrollment puts the docuseries in Continue Learning.
+    if (course.type === 'docuseries' && !enrolled && !locked) {
+      enrollInCourse();
+    }
+    openLesson(lesson, course.id);
+  };
+
+  return (
+    <Section title={listTitle}>
+      <Card rows>
+        {course.lessons.map((lesson, index) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            number={index + 1}
+            ordinalLabel={getOrdinalLabel(lesson.id)}
+            completed={completedIds.includes(lesson.id)}
+            onPress={() => handleLessonPress(lesson)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+};
