@@ -18,7 +18,7 @@ const CertificateRow: FC<Certificate> = ({
 }) => {
   const { t, pick, language } = useWords();
   const navigation = useNavigation();
-  const facts = compact([
+  const details = compact([
     printedDay(completedOn, language),
     ceuHours > 0 && t('learning.ceuHours', { count: ceuHours }),
   ]);
@@ -27,7 +27,7 @@ const CertificateRow: FC<Certificate> = ({
       <ListRow
         icon="certificate-outline"
         title={pick(courseTitle)}
-        line={facts.join(' · ')}
+        line={details.join(' · ')}
         onPress={() => navigation.navigate(SCREENS.certificate, { id })}
       />
     </Card>
