@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { useSignInMethodsQuery } from '../../services/account/SignInService';
 import { signOut } from '../../store/account/signOut';
 import { Card, ListRow } from '../common';
+import { TeacherStatusRow } from '../teaching/TeacherStatusRow';
 import { DeletionRow } from './DeletionRow';
 import { PhoneRow } from './PhoneRow';
 
@@ -24,6 +25,7 @@ export const AccountRows: FC = () => {
 
   return (
     <Card rows>
+      <TeacherStatusRow />
       {(methods?.sms || phone) && <PhoneRow phone={phone} />}
       <ListRow
         icon="download-outline"
