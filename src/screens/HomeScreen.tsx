@@ -4,7 +4,10 @@ import { BenefitChips } from '../components/catalog/BenefitChips';
 import { Page } from '../components/common';
 import { FitInvite } from '../components/fit/FitInvite';
 import { WeekCard } from '../components/goals/WeekCard';
-import { PracticingShelf } from '../components/home/ContinueShelves';
+import {
+  ContinueLearningRow,
+  ContinuePracticingRow,
+} from '../components/home/ContinueRows';
 import { Greeting } from '../components/home/Greeting';
 import { JoinInvite } from '../components/home/JoinInvite';
 import {
@@ -21,7 +24,8 @@ export const HomeScreen: FC = () => {
   return (
     <Page header={<Greeting />}>
       <JoinInvite />
-      <PracticingShelf />
+      <ContinuePracticingRow />
+      <ContinueLearningRow />
       <WeekCard
         onPress={() =>
           navigation.navigate(SCREENS.tabs, { screen: SCREENS.progress })

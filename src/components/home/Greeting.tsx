@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { SCREENS } from '../../navigation/screens';
 import { IconButton, TabTitle } from '../common';
+import { UpdatesButton } from '../updates/UpdatesButton';
 
 export const Greeting: FC = () => {
   const { t, date } = useWords();
@@ -18,11 +19,7 @@ export const Greeting: FC = () => {
         date(now, { weekday: 'long', day: 'numeric', month: 'long' }),
       )}
     >
-      <IconButton
-        icon="bell-outline"
-        label={t('home.updates')}
-        onPress={() => navigation.navigate(SCREENS.updates)}
-      />
+      <UpdatesButton />
       <IconButton
         icon="cog-outline"
         label={t('home.settings')}

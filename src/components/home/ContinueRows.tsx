@@ -2,6 +2,8 @@ import type { ContentCard } from '@remanso/core/model/catalog';
 import { useState, type FC } from 'react';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { usePlay } from '../../hooks/catalog/usePlay';
+import { useContinueLearning } from '../../hooks/learning/useContinueLearning';
+import { useStartOver } from '../../hooks/learning/useStartOver';
 import { useContinuePracticing } from '../../hooks/practice/useContinue';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
@@ -17,12 +19,7 @@ interface Props {
   onRemove: (card: ContentCard) => void;
 }
 
-const ContinueShelf: FC<Props> = ({
-  title,
-  entries,
-  onStartOver,
-  onRemove,
-}) => {
+const ContinueRow: FC<Props> = ({ title, entries, onStartOver, onRemove }) => {
   const { t } = useWords();
   const words = useCardWords();
   const [menu, setMenu] = useState<{ card: ContentCard; open: boolean }>();
@@ -81,15 +78,30 @@ const ContinueShelf: FC<Props> = ({
   );
 };
 
-export const PracticingShelf: FC = () => {
+export const ContinuePracticingRow: FC = () => {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const play = usePlay();
   return (
-    <ContinueShelf
+    <ContinueRow
       title={t('home.practicing')}
       entries={useContinuePracticing().map(card => ({ card }))}
       onStartOver={card => play(card, 0)}
+      onRemove={card => dispatch(removeFromContinue(card.id))}
+    />
+  );
+};
+
+export const ContinueLearningRow: FC = () => {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const entries = useContinueLearning();
+  const restartItem = useStartOver();
+  return (
+    <ContinueRow
+      title={t('home.learning')}
+      entries={entries}
+      onStartOver={restartItem}
       onRemove={card => dispatch(removeFromContinue(card.id))}
     />
   );
