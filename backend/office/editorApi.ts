@@ -9,46 +9,47 @@ import axios, {
 } from 'axios';
 import { Refusal } from '../src/http/Refusal';
 
-const {
-  EDITOR_KEY,
-  PORT = '4000',
-  PUBLIC_URL = `http://localhost:${PORT}`,
-} = process.env;
+const getBackendUrl = (): string =>
+  process.env.PUBLIC_URL || `http://localhost:${process.env.PORT || 4000}`;
 
-const explain = ({ response, code }: AxiosError<Partial<ErrorBody>>): Error => {
+const toOperatorError = ({
+  response,
+  code,
+}: AxiosError<Partial<ErrorBody>>): Error => {
   const refusal = response?.data?.error;
   if (refusal?.code) {
     return new Refusal(refusal.code, refusal.message, refusal.details);
   }
   return new Error(
     response
-      ? `${PUBLIC_URL} answered ${response.status} ${response.statusText}. Check PUBLIC_URL, and any proxy's limits.`
-      : `The backend at ${PUBLIC_URL} cannot be reached (${code}). Check PUBLIC_URL, then run this again.`,
+      ? `${getBackendUrl()} answered ${response.status} ${response.statusText}. Check PUBLIC_URL, and any proxy's limits.`
+      : `The backend at ${getBackendUrl()} cannot be reached (${code}). Check PUBLIC_URL, then run this again.`,
   );
 };
 
-export const call = async <T = void>(
+export const callEditorApi = async <T = void>(
   method: Method,
   path: string,
   data?: unknown,
   { headers, ...config }: AxiosRequestConfig = {},
 ): Promise<T> => {
-  if (!EDITOR_KEY) {
+  const editorKey = process.env.EDITOR_KEY?.trim();
+  if (!editorKey) {
     throw new Error('Set EDITOR_KEY to the backend’s editor key.');
   }
-  const reply = await axios<T>({
+  const response = await axios<T>({
     method,
-    baseURL: PUBLIC_URL,
+    baseURL: getBackendUrl(),
     url: `/editor/${path}`,
     data,
-    headers: { ...headers, Authorization: `Bearer ${EDITOR_KEY.trim()}` },
+    headers: { ...headers, Authorization: `Bearer ${editorKey}` },
     // To follow a redirect, axios would hold a whole upload in memory.
     maxRedirects: 0,
     ...config,
   }).catch(error => {
-    throw explain(error);
+    throw toOperatorError(error);
   });
-  return reply.data;
+  return response.data;
 };
 
 export const pathTo = (...parts: string[]): string =>
@@ -58,9 +59,9 @@ export const fetchList = async <T>(
   path: string,
   params?: object,
 ): Promise<T[]> =>
-  (await call<List<T>>('get', path, undefined, { params })).items;
+  (await callEditorApi<List<T>>('get', path, undefined, { params })).items;
 
 export const sendPublication = async (
   request: Publication & { dryRun?: boolean; media?: Media[] },
 ): Promise<Difference[]> =>
-  (await call<List<Difference>>('post', 'catalog', request)).items;
+  (await callEditorApi<List<Difference>>('post', 'catalog', request)).items;

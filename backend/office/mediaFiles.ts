@@ -10,7 +10,7 @@ import {
   inspectMedia,
   type InspectedMedia,
 } from '../src/publishing/media/inspect';
-import { call, pathTo } from './editorApi';
+import { callEditorApi, pathTo } from './editorApi';
 import { withProgress } from './progress';
 
 export const inspectFile = async (
@@ -28,7 +28,7 @@ export const notYetStored = async (
 ): Promise<InspectedMedia[]> => {
   const missing = [];
   for (const some of chunk(uniqBy(files, 'key'), 1000)) {
-    const { items } = await call<List<Media>>('post', 'media/lookup', {
+    const { items } = await callEditorApi<List<Media>>('post', 'media/lookup', {
       keys: map(some, 'key'),
     });
     missing.push(...differenceBy(some, items, 'key'));
@@ -44,7 +44,7 @@ const uploadOne = async (
   for (const file of files) {
     const path = join(folder, file);
     const { size } = await stat(path);
-    await call(
+    await callEditorApi(
       'put',
       pathTo('uploads', id, ...file.split('/')),
       createReadStream(path),
@@ -57,7 +57,7 @@ const uploadOne = async (
       },
     );
   }
-  await call('post', pathTo('uploads', id), { use });
+  await callEditorApi('post', pathTo('uploads', id), { use });
 };
 
 export const upload = async (files: InspectedMedia[]): Promise<void> => {

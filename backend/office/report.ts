@@ -76,6 +76,5 @@ export const summarise = (
   ].join(', ');
 };
 
-export const print = (lines: string[]): void => {
-  process.stdout.write(lines.map(line => `${line}\n`).join(''));
-};
+export const printLines = (lines: string[]): void =>
+  console.log(lines.join('\n'));

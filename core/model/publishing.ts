@@ -36,7 +36,7 @@ export interface LoggedChange {
   id: number;
   at: string;
   action: string;
-  subject: string | null;
+  subject: string;
   fields: string[];
   /** The e-mail of the member whom it concerns. */
   member: string | null;

@@ -1,6 +1,8 @@
 import { array, boolean, number, object, type InferType } from 'yup';
+import { PLANS } from '../model/membership';
 import { MEDIA_KINDS, MEDIA_USES } from '../model/publishing';
 import { choice, slug, text, uuid } from './fields';
+import { emailAddress } from './signIn';
 
 export const MAX_ITEMS = 100_000;
 export const MAX_PUBLICATION_MB = 250;
@@ -47,4 +49,11 @@ export const uploadedFileSchema = object({
 
 export const finishedUploadSchema = object({
   use: choice(MEDIA_USES).required(),
+});
+
+export const grantSchema = object({
+  email: emailAddress(),
+  /** Duration from the time of the request. 0 ends an existing grant. */
+  days: number().integer().min(0).max(3660).required(),
+  plan: choice(PLANS).default('annual'),
 });

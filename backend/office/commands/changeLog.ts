@@ -2,7 +2,7 @@ import type { LoggedChange } from '@remanso/core/model/publishing';
 import type { Command } from 'commander';
 import { compact } from 'lodash-es';
 import { fetchList } from '../editorApi';
-import { print } from '../report';
+import { printLines } from '../report';
 import { headingOf } from '../sheet/columns';
 
 export const addLogCommand = (office: Command): void => {
@@ -12,7 +12,7 @@ export const addLogCommand = (office: Command): void => {
     .option('--before <number>', 'go on from this entry')
     .action(async ({ before }) => {
       const changes = await fetchList<LoggedChange>('changes', { before });
-      print(
+      printLines(
         changes.map(({ id, at, action, subject, member, fields }) =>
           compact([
             id,

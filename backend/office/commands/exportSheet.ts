@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import { ITEM_MEDIA_FIELDS } from '../../src/publishing/catalog/mediaFields';
 import { teacherFinder } from '../../src/publishing/catalog/teacherNames';
 import { fetchList } from '../editorApi';
-import { counted, print } from '../report';
+import { counted, printLines } from '../report';
 import { STORED } from '../sheet/attachFiles';
 import { FORMULA } from '../sheet/cells';
 import { COLUMNS, headingOf, writeCell } from '../sheet/columns';
@@ -55,5 +55,5 @@ export const exportSheet = async (
   });
   // Without the BOM, Excel would garble the accents.
   await writeFile(path, `${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
-  print([`Exported ${counted(items.length, 'item')} to ${path}.`]);
+  printLines([`Exported ${counted(items.length, 'item')} to ${path}.`]);
 };

@@ -9,7 +9,7 @@ import {
   describeDifference,
   describeFaults,
   describeRows,
-  print,
+  printLines,
   summarise,
 } from '../report';
 import { attachFiles } from '../sheet/attachFiles';
@@ -48,9 +48,9 @@ export const importSheet = async (
   };
 
   if (options.dryRun) {
-    print(describeRows(sheet));
+    printLines(describeRows(sheet));
     const differences = await send(true);
-    print([
+    printLines([
       ...differences.map(describeDifference),
       `Dry run: ${summarise(sheet, differences, uploads)}. Nothing was published.`,
     ]);
@@ -61,5 +61,5 @@ export const importSheet = async (
     await send(true);
   }
   await upload(uploads);
-  print([`Published: ${summarise(sheet, await send(false), uploads)}.`]);
+  printLines([`Published: ${summarise(sheet, await send(false), uploads)}.`]);
 };

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { call, fetchList, pathTo } from '../editorApi';
+import { callEditorApi, fetchList, pathTo } from '../editorApi';
 import { readList } from '../sheet/cells';
 import { confirm, dateArgument, printRecords } from './shared';
 
@@ -22,12 +22,18 @@ export const addNoticeCommands = (office: Command): void => {
     .option('--teacher-ids <ids>', 'the teachers whom it introduces', readList)
     .option('--published-at <date>', 'when it shows, if not now', dateArgument)
     .action((id, fields) =>
-      confirm(call('put', pathTo('notices', id), fields), `Saved ${id}.`),
+      confirm(
+        callEditorApi('put', pathTo('notices', id), fields),
+        `Saved ${id}.`,
+      ),
     );
   notices
     .command('withdraw <id>')
     .description('remove a notice')
     .action(id =>
-      confirm(call('delete', pathTo('notices', id)), `Withdrew ${id}.`),
+      confirm(
+        callEditorApi('delete', pathTo('notices', id)),
+        `Withdrew ${id}.`,
+      ),
     );
 };

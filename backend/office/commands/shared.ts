@@ -1,33 +1,32 @@
 import type { Publication } from '@remanso/core/validation/publishing';
-import { castArray } from 'lodash-es';
+import { compact, isObject } from 'lodash-es';
 import { sendPublication } from '../editorApi';
-import { describeDifference, describeRecord, print } from '../report';
+import { describeDifference, describeRecord, printLines } from '../report';
 import { readDate } from '../sheet/dates';
 
 /** Commander would pass an option's previous value as the day order. */
 export const dateArgument = (text: string): string => readDate(text);
 
-/** Prints each record under its first field. */
-export const printRecords = (records: object[]): void =>
-  print(
-    records.length
-      ? records.map(record => {
-          const [title, ...fields] = Object.entries(record).map(
-            ([field, value]): [string, string] => [
-              field,
-              castArray(value).join(', '),
-            ],
-          );
-          return describeRecord(title![1], fields);
-        })
-      : ['There are none.'],
+/** Joins an array's or object's non-empty values. `null` becomes an empty string. */
+const formatValue = (value: unknown): string =>
+  isObject(value)
+    ? compact(Object.values(value)).join(' | ')
+    : String(value ?? '');
+
+const formatRecord = ({ id, ...fields }: { id: string }): string =>
+  describeRecord(
+    id,
+    Object.entries(fields).map(([field, value]) => [field, formatValue(value)]),
   );
+
+export const printRecords = (records: { id: string }[]): void =>
+  printLines(records.length ? records.map(formatRecord) : ['There are none.']);
 
 export const publishAndReport = async (
   publication: Publication,
 ): Promise<void> => {
   const differences = await sendPublication(publication);
-  print(
+  printLines(
     differences.length
       ? differences.map(describeDifference)
       : ['Nothing changed.'],
@@ -39,5 +38,5 @@ export const confirm = async (
   message: string,
 ): Promise<void> => {
   await work;
-  print([message]);
+  printLines([message]);
 };

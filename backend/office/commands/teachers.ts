@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { call, fetchList, pathTo } from '../editorApi';
+import { callEditorApi, fetchList, pathTo } from '../editorApi';
 import { inspectFile, notYetStored, upload } from '../mediaFiles';
 import { confirm, printRecords, publishAndReport } from './shared';
 
@@ -35,6 +35,9 @@ export const addTeacherCommands = (office: Command): void => {
     .command('withdraw <id>')
     .description('remove a teacher whom no item names')
     .action(id =>
-      confirm(call('delete', pathTo('teachers', id)), `Withdrew ${id}.`),
+      confirm(
+        callEditorApi('delete', pathTo('teachers', id)),
+        `Withdrew ${id}.`,
+      ),
     );
 };

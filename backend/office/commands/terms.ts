@@ -1,7 +1,7 @@
 import { TERM_KINDS } from '@remanso/core/model/vocabulary';
 import type { TermRecord } from '@remanso/core/validation/publishing';
 import { Option, type Command } from 'commander';
-import { call, fetchList, pathTo } from '../editorApi';
+import { callEditorApi, fetchList, pathTo } from '../editorApi';
 import { readList, readYesNo } from '../sheet/cells';
 import { confirm, printRecords, publishAndReport } from './shared';
 
@@ -41,6 +41,6 @@ export const addTermCommands = (office: Command): void => {
     .command('withdraw <id>')
     .description('remove a term of your own that no item names')
     .action(id =>
-      confirm(call('delete', pathTo('terms', id)), `Withdrew ${id}.`),
+      confirm(callEditorApi('delete', pathTo('terms', id)), `Withdrew ${id}.`),
     );
 };

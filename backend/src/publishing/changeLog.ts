@@ -22,15 +22,27 @@ export const logChanges = async (
   }
 };
 
-/** Makes a change and its entry in the log, in one transaction. */
-export const logged = <T>(
+/** Runs `applyChange` and inserts `entry` into the change log, in one transaction. */
+export const withChangeLog = <T>(
   { db, now }: Context,
   entry: LogEntry,
-  change: (tx: Database) => Promise<T>,
+  applyChange: (tx: Database) => Promise<T>,
 ): Promise<T> =>
   db.transaction(async tx => {
-    const result = await change(tx);
+    const result = await applyChange(tx);
     await logChanges(tx, now(), [entry]);
+    return result;
+  });
+
+/** Like `withChangeLog`, but the entry references the result's `userId` and is deleted with that account. */
+export const withMemberChangeLog = <T extends { userId: string }>(
+  { db, now }: Context,
+  entry: LogEntry,
+  applyChange: (tx: Database) => Promise<T>,
+): Promise<T> =>
+  db.transaction(async tx => {
+    const result = await applyChange(tx);
+    await logChanges(tx, now(), [{ ...entry, userId: result.userId }]);
     return result;
   });
 

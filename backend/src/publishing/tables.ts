@@ -25,7 +25,7 @@ export const editorChanges = pgTable(
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
     at: moment().notNull(),
     action: text().notNull(),
-    subject: text(),
+    subject: text().notNull(),
     fields: text().array().notNull().default([]),
     /** The only place that names a member, so the entry goes with the account. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),

@@ -13,7 +13,7 @@ import { readRequest } from '../catalog/readRequest';
 import { removeTeacher, removeTerm } from '../catalog/removals';
 import { readTeacherRecords } from '../catalog/teachers';
 import { readTermRecords } from '../catalog/terms';
-import { logged } from '../changeLog';
+import { withChangeLog } from '../changeLog';
 
 const LISTS = [
   { section: 'teachers', read: readTeacherRecords, remove: removeTeacher },
@@ -68,7 +68,7 @@ export const editorCatalogRoutes = (context: Context): Route[] => [
       access: 'editor',
       params: slugParams,
       async handle({ params: { id } }) {
-        await logged(
+        await withChangeLog(
           context,
           { action: 'withdraw', subject: `${section}/${id}` },
           tx => remove(tx, id),

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
 import { removeNotice, saveNotice } from '../../updates/notices';
 import { readNotices } from '../../updates/queries';
-import { logged } from '../changeLog';
+import { withChangeLog } from '../changeLog';
 
 const MAX_LISTED = 200;
 
@@ -29,8 +29,10 @@ export const editorNoticeRoutes = (context: Context): Route[] => [
     access: 'editor',
     params: slugParams,
     handle: ({ params: { id } }) =>
-      logged(context, { action: 'withdraw', subject: `notices/${id}` }, tx =>
-        removeNotice(tx, id),
+      withChangeLog(
+        context,
+        { action: 'withdraw', subject: `notices/${id}` },
+        tx => removeNotice(tx, id),
       ),
   }),
 ];
