@@ -298,7 +298,7 @@ CREATE TABLE "editor_changes" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "editor_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"at" timestamp (3) with time zone NOT NULL,
 	"action" text NOT NULL,
-	"subject" text,
+	"subject" text NOT NULL,
 	"fields" text[] DEFAULT '{}' NOT NULL,
 	"user_id" uuid
 );
