@@ -1,8 +1,8 @@
 import type { Goal } from '@remanso/core/model/goals';
 import { useState, type FC } from 'react';
-import { Page, Section, Sheet, TabTitle, Waiting } from '../components/common';
+import { Page, Section, TabTitle, Waiting } from '../components/common';
 import { BenefitBars } from '../components/goals/BenefitBars';
-import { GoalForm } from '../components/goals/GoalForm';
+import { GoalSheet } from '../components/goals/GoalSheet';
 import { MonthCalendar } from '../components/goals/MonthCalendar';
 import { ThisWeek } from '../components/goals/ThisWeek';
 import { WeekChart } from '../components/goals/WeekChart';
@@ -56,13 +56,12 @@ export const ProgressScreen: FC = () => {
         />
       </Section>
       {week.goal && <NotificationsSection />}
-      <Sheet
+      <GoalSheet
         open={isSheetOpen}
-        title={t('practice.goal.title')}
+        goal={week.goal}
+        onSave={handleSave}
         onClose={() => setIsSheetOpen(false)}
-      >
-        <GoalForm goal={week.goal} onSave={handleSave} />
-      </Sheet>
+      />
     </Page>
   );
 };

@@ -62,6 +62,7 @@ const useStyles = themedStyles(colors => ({
   target: { justifyContent: 'center', maxWidth: '100%' },
   chip: {
     minHeight: 40,
+    justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: RADII.chip,
     borderWidth: 1,

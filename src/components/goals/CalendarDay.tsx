@@ -9,16 +9,18 @@ import { AppText } from '../common';
 
 interface Props {
   day: LocalDate;
+  today: LocalDate;
+  /** Undefined for a day without practice, which screen readers skip. */
   totals?: DayTotals[LocalDate];
-  isToday: boolean;
 }
 
-/** A screen reader meets only the days that have practice. */
-export const CalendarDay: FC<Props> = ({ day, totals, isToday }) => {
+export const CalendarDay: FC<Props> = ({ day, today, totals }) => {
   const styles = useStyles();
   const { date } = useWords();
   const words = useWeekWords();
   const [sessions, minutes] = totals ?? [0, 0];
+  const isToday = day === today;
+  const emptyDayTone = day > today ? 'muted' : 'ink';
   return (
     <View
       accessible
@@ -28,11 +30,11 @@ export const CalendarDay: FC<Props> = ({ day, totals, isToday }) => {
         totals &&
         `${date(parseISO(day))}: ${words.totals({ sessions, minutes })}`
       }
-      style={[styles.day, isToday && styles.today, totals && styles.practised]}
+      style={[styles.day, isToday && styles.today, totals && styles.filled]}
     >
       <AppText
         variant={totals || isToday ? 'label' : 'caption'}
-        tone={totals ? 'onBrand' : 'ink'}
+        tone={totals ? 'onBrand' : emptyDayTone}
         maxFontSizeMultiplier={1.3}
       >
         {parseISO(day).getDate()}
@@ -43,13 +45,13 @@ export const CalendarDay: FC<Props> = ({ day, totals, isToday }) => {
 
 const useStyles = themedStyles(colors => ({
   day: {
-    width: 32,
-    height: 32,
+    width: 30,
+    height: 30,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 16,
+    borderRadius: 15,
   },
   today: { boxShadow: `0 0 0 2px ${colors.card}, 0 0 0 4px ${colors.brand}` },
-  practised: { backgroundColor: colors.brand },
+  filled: { backgroundColor: colors.brand },
 }));

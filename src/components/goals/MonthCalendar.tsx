@@ -69,11 +69,7 @@ export const MonthCalendar: FC<Props> = ({ days, today, firstDay }) => {
           {week.map(day => (
             <Fill key={day}>
               {day.startsWith(month) && (
-                <CalendarDay
-                  day={day}
-                  totals={days[day]}
-                  isToday={day === today}
-                />
+                <CalendarDay day={day} totals={days[day]} today={today} />
               )}
             </Fill>
           ))}

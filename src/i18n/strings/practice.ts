@@ -25,6 +25,7 @@ const en = {
   },
   goal: {
     title: 'Weekly goal',
+    legend: 'Goal',
     set: 'Set a weekly goal',
     change: 'Change goal',
     save: 'Save goal',
@@ -32,7 +33,7 @@ const en = {
     count: 'What to count',
     metrics: { sessions: 'Sessions', minutes: 'Minutes' },
     metricLines: {
-      sessions: 'Each time you practise counts',
+      sessions: 'Each time you practice counts',
       minutes: 'All the time you play adds up',
     },
     targets: { sessions: 'Sessions a week', minutes: 'Minutes a week' },
@@ -64,7 +65,7 @@ const en = {
   reminders: {
     section: 'Notifications',
     title: 'Reminders',
-    untilMet: 'They pause for the week once your goal is met.',
+    untilMet: 'On the days you choose, until the week’s goal is met.',
     needsGoal: 'Set a weekly goal in Progress to get practice reminders.',
     denied: 'Notifications for Remanso are off on this phone.',
     openSettings: 'Open system settings',
@@ -116,6 +117,7 @@ const es: typeof en = {
   },
   goal: {
     title: 'Meta semanal',
+    legend: 'Meta',
     set: 'Elige una meta semanal',
     change: 'Cambiar la meta',
     save: 'Guardar la meta',
@@ -156,7 +158,7 @@ const es: typeof en = {
   reminders: {
     section: 'Notificaciones',
     title: 'Recordatorios',
-    untilMet: 'Se pausan el resto de la semana cuando cumples tu meta.',
+    untilMet: 'Los días que elijas, hasta cumplir tu meta semanal.',
     needsGoal: 'Elige una meta semanal en Progreso para recibirlos.',
     denied:
       'Las notificaciones de Remanso están desactivadas en este teléfono.',

@@ -12,44 +12,83 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
-import { AppText, Button, Chip, ChoiceCard, FormField, Row } from '../common';
+import {
+  AppText,
+  Button,
+  Chip,
+  ChoiceCard,
+  FormField,
+  Row,
+  Sheet,
+} from '../common';
 
-const METRICS = {
-  sessions: { icon: 'yoga', usual: 3, offered: [2, 3, 5, 7] },
-  minutes: { icon: 'timer-outline', usual: 90, offered: [30, 60, 90, 150] },
+const METRIC_OPTIONS = {
+  sessions: { icon: 'yoga', defaultTarget: 3, presets: [2, 3, 4, 5, 7] },
+  minutes: {
+    icon: 'timer-outline',
+    defaultTarget: 90,
+    presets: [30, 60, 90, 150],
+  },
 } as const;
 
-const FIRST_GOAL: Goal = {
+const DEFAULT_GOAL: Goal = {
   metric: 'sessions',
-  target: METRICS.sessions.usual,
+  target: METRIC_OPTIONS.sessions.defaultTarget,
   weekStartsOn: 'mon',
 };
 
 interface Props {
+  open: boolean;
   goal?: Goal;
   onSave: (goal: Goal) => void;
+  onClose: () => void;
 }
 
-export const GoalForm: FC<Props> = ({ goal = FIRST_GOAL, onSave }) => {
+export const GoalSheet: FC<Props> = ({
+  open,
+  goal = DEFAULT_GOAL,
+  onSave,
+  onClose,
+}) => {
   const { t } = useWords();
-  const { control, watch, setValue, handleSubmit } = useForm<Goal>({
+  const { control, watch, setValue, reset, handleSubmit } = useForm<Goal>({
     resolver: yupResolver(goalSchema),
-    defaultValues: goal,
+    values: goal,
   });
   const { metric, target, weekStartsOn } = watch();
 
   const setTarget = (value: number): void =>
     setValue('target', value, { shouldValidate: true });
 
-  const handleMetric = (chosen: GoalMetric): void => {
-    if (chosen !== metric) {
-      setValue('metric', chosen);
-      setTarget(chosen === goal.metric ? goal.target : METRICS[chosen].usual);
+  const handleMetricChange = (nextMetric: GoalMetric): void => {
+    if (nextMetric === metric) {
+      return;
     }
+    setValue('metric', nextMetric);
+    setTarget(
+      nextMetric === goal.metric
+        ? goal.target
+        : METRIC_OPTIONS[nextMetric].defaultTarget,
+    );
+  };
+
+  const handleClose = (): void => {
+    reset(goal);
+    onClose();
   };
 
   return (
-    <>
+    <Sheet
+      open={open}
+      title={t('practice.goal.title')}
+      footer={
+        <Button
+          label={t('practice.goal.save')}
+          onPress={handleSubmit(onSave)}
+        />
+      }
+      onClose={handleClose}
+    >
       <View
         role="radiogroup"
         aria-label={t('practice.goal.count')}
@@ -58,11 +97,11 @@ export const GoalForm: FC<Props> = ({ goal = FIRST_GOAL, onSave }) => {
         {GOAL_METRICS.map(option => (
           <ChoiceCard
             key={option}
-            icon={METRICS[option].icon}
+            icon={METRIC_OPTIONS[option].icon}
             title={t(`practice.goal.metrics.${option}`)}
             line={t(`practice.goal.metricLines.${option}`)}
             chosen={option === metric}
-            onPress={() => handleMetric(option)}
+            onPress={() => handleMetricChange(option)}
           />
         ))}
       </View>
@@ -76,17 +115,17 @@ export const GoalForm: FC<Props> = ({ goal = FIRST_GOAL, onSave }) => {
           selectTextOnFocus
         />
         <Row wrap>
-          {METRICS[metric].offered.map(value => (
+          {METRIC_OPTIONS[metric].presets.map(preset => (
             <Chip
-              key={value}
-              label={String(value)}
-              selected={value === Number(target)}
-              onPress={() => setTarget(value)}
+              key={preset}
+              label={String(preset)}
+              selected={preset === Number(target)}
+              onPress={() => setTarget(preset)}
             />
           ))}
         </Row>
       </View>
-      <View>
+      <View style={styles.group}>
         <AppText variant="label">{t('practice.goal.firstDay')}</AppText>
         <Row wrap role="radiogroup" aria-label={t('practice.goal.firstDay')}>
           {WEEK_STARTS.map(day => (
@@ -103,8 +142,7 @@ export const GoalForm: FC<Props> = ({ goal = FIRST_GOAL, onSave }) => {
       <AppText variant="caption" tone="muted">
         {t('practice.goal.applies')}
       </AppText>
-      <Button label={t('practice.goal.save')} onPress={handleSubmit(onSave)} />
-    </>
+    </Sheet>
   );
 };
 
