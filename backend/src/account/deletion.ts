@@ -1,12 +1,18 @@
 import { eq } from 'drizzle-orm';
+import { deleteChallenges } from '../auth/codes/codes';
 import { identities } from '../auth/tables';
-import type { Database } from '../db/connect';
+import type { Context } from '../context';
 import { enqueue } from '../jobs/enqueue';
+import { readUser } from './queries';
 import { users } from './tables';
 
-/** Every record of the account goes with its row, by `owner()`'s cascade. */
-export const deleteAccount = (db: Database, userId: string): Promise<void> =>
-  db.transaction(async tx => {
+/** Deletes the `users` row; `owner()` columns cascade the deletion to all other tables. */
+export const deleteAccount = async (
+  context: Context,
+  userId: string,
+): Promise<void> => {
+  await deleteChallenges(context, await readUser(context.db, userId));
+  await context.db.transaction(async tx => {
     const links = await tx
       .delete(identities)
       .where(eq(identities.userId, userId))
@@ -16,3 +22,4 @@ export const deleteAccount = (db: Database, userId: string): Promise<void> =>
     }
     await tx.delete(users).where(eq(users.id, userId));
   });
+};

@@ -8,6 +8,8 @@ const en = {
     'This deletes your Remanso account at once and for good, with your practice history, saved classes, playlists, goals, certificates and CEU credits.',
   store:
     'Deleting an account does not cancel its subscription. Cancel that in the store where you bought it.',
+  retention:
+    'We keep only the store’s record of a purchase, with no link to you.',
   email: 'E-mail address',
   send: 'Send me a code',
   sent: 'We sent a six-digit code to',
@@ -33,6 +35,8 @@ const es: typeof en = {
     'Esto elimina tu cuenta de Remanso al instante y para siempre, con tu historial de práctica, clases guardadas, listas, metas, certificados y créditos CEU.',
   store:
     'Eliminar una cuenta no cancela su suscripción. Cancélala en la tienda donde la compraste.',
+  retention:
+    'Solo conservamos el registro de compra de la tienda, sin ningún vínculo contigo.',
   email: 'Correo electrónico',
   send: 'Enviarme un código',
   sent: 'Enviamos un código de seis dígitos a',
@@ -68,11 +72,13 @@ const addressForm = (words: typeof en, email: string, alert: Html[]): Html =>
         value="${email}"
         inputmode="email"
         autocomplete="email"
+        autocapitalize="none"
         required
       />
       ${alert}
       <button>${words.send}</button>
-    </form>`;
+    </form>
+    <p><small>${words.retention}</small></p>`;
 
 const codeForm = (words: typeof en, email: string, alert: Html[]): Html =>
   html`<p>${words.sent} <strong>${email}</strong></p>
@@ -87,7 +93,7 @@ const codeForm = (words: typeof en, email: string, alert: Html[]): Html =>
         required
       />
       ${alert}
-      <button>${words.confirm}</button>
+      <button class="danger">${words.confirm}</button>
     </form>
     <p><a href="delete-account">${words.again}</a></p>`;
 

@@ -35,7 +35,7 @@ const advance = async (
   );
   const user = await findUser(context.db, email);
   if (user) {
-    await deleteAccount(context.db, user.id);
+    await deleteAccount(context, user.id);
   }
   return { name: 'done' };
 };
@@ -61,7 +61,7 @@ export const deletionRoutes = (context: Context): Route[] => [
     method: 'delete',
     path: '/me',
     access: 'account',
-    handle: ({ userId }) => deleteAccount(context.db, userId),
+    handle: ({ userId }) => deleteAccount(context, userId),
   }),
   route({
     method: 'get',

@@ -17,6 +17,8 @@ const STYLE = new Html(`<style>
   input, button { width: 100%; min-height: 3rem; margin-top: .5rem; padding: 0 1rem; border-radius: 12px; font: inherit }
   input { border: 1px solid #838fa1; background: var(--page); color: inherit }
   button { margin-top: 1.25rem; border: 0; background: var(--brand); color: var(--on-brand); font-weight: 600 }
+  button.danger { background: var(--error) }
+  small { color: var(--muted) }
   a { color: var(--brand) }
   [role=alert] { color: var(--error) }
 </style>`);

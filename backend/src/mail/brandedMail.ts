@@ -47,6 +47,10 @@ export const brandedMail = ({
   text: [...paragraphs.map(asText), SIGNATURE[language]].join('\n\n'),
   html: html`<!doctype html>
     <html lang="${language}">
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${subject}</title>
+      </head>
       <body style="${STYLES.body}">
         <p style="${STYLES.brand}">Remanso</p>
         <div style="${STYLES.card}">${paragraphs.map(asHtml)}</div>

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { User } from '@remanso/core/model/account';
 import {
   CODE_LENGTH,
   CODE_LIFE_MIN,
@@ -104,4 +105,30 @@ export const redeemCode = async (
     byAddress.reset(),
     byIp.giveBack(),
   ]);
+};
+
+/** Deletes the user's codes and rate-limit counters, which are keyed by hash and have no foreign key. */
+export const deleteChallenges = async (
+  context: Context,
+  { id, email, phone }: User,
+): Promise<void> => {
+  const challenges: Challenge[] = [
+    { purpose: 'sign-in', address: email },
+    { purpose: 'deletion', address: email },
+  ];
+  if (phone) {
+    challenges.push({ purpose: `phone-of-${id}`, address: phone });
+  }
+  for (const challenge of challenges) {
+    const [resendLimit, addressLimit] = sendLimits(context, challenge);
+    await Promise.all([
+      context.db
+        .delete(codes)
+        .where(eq(codes.challengeHash, hashOf(context, challenge))),
+      resendLimit.reset(),
+      addressLimit.reset(),
+      limitOf(context, 'wrongCodesByAddress', challenge.address).reset(),
+    ]);
+  }
+  await limitOf(context, 'textsByAccount', id).reset();
 };
