@@ -48,6 +48,9 @@ export const emailSchema = object({ email: emailAddress() });
 export const codeSchema = object({ code: code() });
 export const phoneNumberSchema = object({ phone: phoneNumber() });
 export const refreshSchema = object({ refreshToken: token().required() });
+export const tokensSchema = refreshSchema.shape({
+  accessToken: token().required(),
+});
 
 export const codeRequestSchema = emailSchema.shape({
   language: choice(LANGUAGES),

@@ -3,6 +3,7 @@ import {
   formatFullName,
   signInAsync,
 } from 'expo-apple-authentication';
+import noop from 'lodash/noop';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 import type { ProviderPrompt, SocialPrompts } from '../types/social';
@@ -43,8 +44,8 @@ const google: ProviderPrompt = {
     if (!data) {
       return null;
     }
-    // Our own tokens take over, so Google's session is not left on the phone.
-    await GoogleOneTapSignIn.signOut();
+    // Clears Google's session. On Android this can reject, but the ID token stays valid.
+    await GoogleOneTapSignIn.signOut().catch(noop);
     return { idToken: data.idToken, displayName: data.user.name ?? undefined };
   },
 };

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { PendingLink } from '@remanso/core/model/signIn';
 import { useState, type FC } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, Page, TopBar } from '../components/common';
 import { BrandMark } from '../components/signIn/BrandMark';
 import { CodeForm } from '../components/signIn/CodeForm';
@@ -16,6 +17,8 @@ import {
   useSignInMutation,
 } from '../services/account/SignInService';
 
+const MIN_HEIGHT_FOR_BRAND_MARK = 720;
+
 export const SignInScreen: FC<ScreenProps<'Auth'>> = ({
   navigation,
   route,
@@ -27,6 +30,10 @@ export const SignInScreen: FC<ScreenProps<'Auth'>> = ({
   );
   const [{ email, ticket }, setDraft] = useState<Partial<PendingLink>>({});
   const opening = ticket ? 'link' : (route.params?.intent ?? 'back');
+  // The channel of an earlier code is unknown, but every code is e-mailed.
+  const channel =
+    sent?.isNewCode && sent.request.channel === 'sms' ? 'sms' : 'email';
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_BRAND_MARK;
 
   const handleChangeAddress = (): void => {
     setDraft({ ticket, email: sent?.request.email });
@@ -35,18 +42,22 @@ export const SignInScreen: FC<ScreenProps<'Auth'>> = ({
   usePreventRemove(!!sent, handleChangeAddress);
 
   return (
-    <Page header={<TopBar onBack={() => navigation.popTo(SCREENS.welcome)} />}>
-      <BrandMark />
+    <Page
+      header={
+        <TopBar
+          title={isCompact ? 'Remanso' : undefined}
+          onBack={() => navigation.popTo(SCREENS.welcome)}
+        />
+      }
+    >
+      {!isCompact && <BrandMark />}
       {sent ? (
         <SignInCard
           key={sent.resendAt}
-          title={t(
-            `account.signIn.sent.${sent.request.channel ?? 'email'}.title`,
-          )}
-          line={t(
-            `account.signIn.sent.${sent.request.channel ?? 'email'}.line`,
-            { email: sent.request.email },
-          )}
+          title={t(`account.signIn.sent.${channel}.title`)}
+          line={t(`account.signIn.sent.${channel}.line`, {
+            email: sent.request.email,
+          })}
         >
           <CodeForm
             submitLabel={t('account.signIn.submit')}

@@ -47,9 +47,9 @@ export const openAccountStore = async (
   const life = new AbortController();
   const http = createAccountHttp(apiUrl, life.signal, {
     vault,
-    onEnded({ deleted }) {
+    onEnded(reason) {
       if (!life.signal.aborted) {
-        host.leave({ erase: deleted });
+        host.leave(reason);
       }
     },
   });

@@ -3,6 +3,7 @@ import {
   accountReceived,
   languageChosen,
   selectLanguage,
+  signedOut,
 } from './account/accountSlice';
 import {
   openAccountStore,
@@ -41,7 +42,7 @@ export const createStoreHost = (device: Device): StoreHost => {
       await storage.setItem(SIGNED_IN_KEY, id);
       show(await openAccountStore(id, host, accountReceived(account)));
     },
-    async leave({ erase } = { erase: false }) {
+    async leave(reason) {
       const left = opened;
       const visitor = openVisitorStore(host);
       if (left) {
@@ -49,10 +50,11 @@ export const createStoreHost = (device: Device): StoreHost => {
           languageChosen(selectLanguage(left.store.getState())),
         );
       }
+      visitor.store.dispatch(signedOut(reason));
       show(visitor);
       await Promise.all([
         storage.removeItem(SIGNED_IN_KEY),
-        left?.discardStored?.(erase),
+        left?.discardStored?.(reason === 'deleted'),
         device.vault.clear(),
         device.reminders.replaceReminders([]),
       ]).catch(device.crashes.record);

@@ -1,14 +1,13 @@
 import type { FC } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useSaveFile } from '../../hooks/useSaveFile';
-import { useAppDispatch } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { useSignInMethodsQuery } from '../../services/account/SignInService';
-import { signOut } from '../../store/account/signOut';
 import { Card, ListRow } from '../common';
 import { TeacherStatusRow } from '../teaching/TeacherStatusRow';
 import { DeletionRow } from './DeletionRow';
 import { PhoneRow } from './PhoneRow';
+import { SignOutRow } from './SignOutRow';
 
 const DATA_FILE = {
   path: '/me/export',
@@ -18,7 +17,6 @@ const DATA_FILE = {
 
 export const AccountRows: FC = () => {
   const { t } = useWords();
-  const dispatch = useAppDispatch();
   const { phone } = useAccount().user;
   const { data: methods } = useSignInMethodsQuery();
   const { save, saving } = useSaveFile();
@@ -38,11 +36,7 @@ export const AccountRows: FC = () => {
         disabled={saving}
         onPress={() => save(DATA_FILE)}
       />
-      <ListRow
-        icon="logout"
-        title={t('account.settings.signOut')}
-        onPress={() => dispatch(signOut())}
-      />
+      <SignOutRow />
       <DeletionRow />
     </Card>
   );

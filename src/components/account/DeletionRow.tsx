@@ -2,14 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { DELETION_WORD, deletionSchema } from '@remanso/core/validation/signIn';
 import { useState, type FC } from 'react';
 import { useForm } from 'react-hook-form';
-import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../hooks/useWords';
 import { useDeleteAccountMutation } from '../../services/account/AccountService';
 import { AppText, Button, FormField, ListRow, Note, Sheet } from '../common';
 
 export const DeletionRow: FC = () => {
   const { t, explain } = useWords();
-  const toast = useToast();
   const [open, setOpen] = useState(false);
   const [deleteAccount, deleting] = useDeleteAccountMutation();
   const form = useForm({
@@ -23,12 +21,7 @@ export const DeletionRow: FC = () => {
     deleting.reset();
     setOpen(true);
   };
-  const handleDelete = form.handleSubmit(async () => {
-    const { error } = await deleteAccount();
-    if (!error) {
-      toast.confirm(t('account.deletion.done'));
-    }
-  });
+  const handleDelete = form.handleSubmit(() => deleteAccount());
 
   return (
     <>
@@ -42,13 +35,16 @@ export const DeletionRow: FC = () => {
         open={open}
         title={t('account.deletion.question')}
         footer={
-          <Button
-            kind="danger"
-            label={t('account.deletion.confirm')}
-            disabled={!form.formState.isValid}
-            busy={deleting.isLoading}
-            onPress={handleDelete}
-          />
+          <>
+            {deleting.error && <Note danger text={explain(deleting.error)} />}
+            <Button
+              kind="danger"
+              label={t('account.deletion.confirm')}
+              disabled={!form.formState.isValid}
+              busy={deleting.isLoading}
+              onPress={handleDelete}
+            />
+          </>
         }
         onClose={() => setOpen(false)}
       >
@@ -63,7 +59,6 @@ export const DeletionRow: FC = () => {
           autoComplete="off"
           autoCorrect={false}
         />
-        {deleting.error && <Note danger text={explain(deleting.error)} />}
       </Sheet>
     </>
   );

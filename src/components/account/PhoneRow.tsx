@@ -1,7 +1,7 @@
 import { useState, type FC } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { ListRow, Sheet } from '../common';
-import { PhoneForm } from './PhoneForm';
+import { ListRow } from '../common';
+import { PhoneSheet } from './PhoneSheet';
 
 interface Props {
   phone: string | null;
@@ -10,7 +10,6 @@ interface Props {
 export const PhoneRow: FC<Props> = ({ phone }) => {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
-  const handleClose = (): void => setOpen(false);
   return (
     <>
       <ListRow
@@ -19,9 +18,7 @@ export const PhoneRow: FC<Props> = ({ phone }) => {
         line={phone ?? t('account.phone.none')}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={t('account.phone.title')} onClose={handleClose}>
-        <PhoneForm phone={phone} onDone={handleClose} />
-      </Sheet>
+      <PhoneSheet open={open} phone={phone} onClose={() => setOpen(false)} />
     </>
   );
 };

@@ -34,7 +34,10 @@ export const ProfileRow: FC<Props> = ({ name, icon, line }) => {
   const Field = FIELDS[name];
 
   const handleOpen = (): void => {
-    form.reset();
+    // An unsaved name survives a dismissal; a selection restarts from the saved value.
+    if (name !== 'displayName') {
+      form.reset();
+    }
     saving.reset();
     setOpen(true);
   };

@@ -2,8 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { codeSchema } from '@remanso/core/validation/signIn';
 import { useState, type FC } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { Button, FormField, Note } from '../common';
+import { FONTS } from '../../theme';
+import { Button, FormField } from '../common';
+import { CodeErrorNote } from './CodeErrorNote';
 
 interface Props {
   submitLabel: string;
@@ -11,7 +14,7 @@ interface Props {
 }
 
 export const CodeForm: FC<Props> = ({ submitLabel, onSubmit }) => {
-  const { t, explain } = useWords();
+  const { t } = useWords();
   const [error, setError] = useState<unknown>();
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(codeSchema),
@@ -28,14 +31,15 @@ export const CodeForm: FC<Props> = ({ submitLabel, onSubmit }) => {
         autoFocus
         control={control}
         name="code"
-        icon="email-lock-outline"
+        icon="lock-outline"
         label={t('account.code.label')}
         invalidText={t('account.code.invalid')}
         inputMode="numeric"
         autoComplete="one-time-code"
+        style={styles.code}
         onSubmitEditing={handleEnter}
       />
-      {error !== undefined && <Note danger text={explain(error)} />}
+      <CodeErrorNote error={error} />
       <Button
         label={submitLabel}
         busy={formState.isSubmitting}
@@ -44,3 +48,7 @@ export const CodeForm: FC<Props> = ({ submitLabel, onSubmit }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONTS.semiBold, fontSize: 22, letterSpacing: 6 },
+});

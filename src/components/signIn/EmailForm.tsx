@@ -6,7 +6,8 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { useSignInMethodsQuery } from '../../services/account/SignInService';
-import { Button, FormField, Note } from '../common';
+import { Button, FormField } from '../common';
+import { CodeErrorNote } from './CodeErrorNote';
 
 interface Props {
   suggested?: string;
@@ -21,7 +22,7 @@ export const EmailForm: FC<Props> = ({
   error,
   onAsk,
 }) => {
-  const { t, explain, language } = useWords();
+  const { t, language } = useWords();
   const { data: methods } = useSignInMethodsQuery();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(emailSchema),
@@ -38,6 +39,7 @@ export const EmailForm: FC<Props> = ({
         icon="email-outline"
         label={t('account.signIn.email')}
         invalidText={t('account.signIn.emailInvalid')}
+        placeholder={t('account.signIn.emailPlaceholder')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -45,7 +47,7 @@ export const EmailForm: FC<Props> = ({
         enterKeyHint="send"
         onSubmitEditing={askBy('email')}
       />
-      {error !== undefined && <Note danger text={explain(error)} />}
+      <CodeErrorNote error={error} />
       <Button
         label={t('account.code.send')}
         busy={busy}

@@ -2,8 +2,8 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSecondsUntil } from '../../hooks/account/useSecondsUntil';
 import { useWords } from '../../hooks/useWords';
-import { errorCode } from '../../services/http/RequestError';
-import { AppText, Button, Note } from '../common';
+import { AppText, Button } from '../common';
+import { CodeErrorNote } from './CodeErrorNote';
 
 interface Props {
   resendAt: number;
@@ -13,16 +13,11 @@ interface Props {
 }
 
 export const ResendCode: FC<Props> = ({ resendAt, busy, error, onResend }) => {
-  const { t, explain } = useWords();
+  const { t } = useWords();
   const seconds = useSecondsUntil(resendAt);
   return (
     <>
-      {error !== undefined && (
-        <Note
-          danger={errorCode(error) !== 'code_already_sent'}
-          text={explain(error)}
-        />
-      )}
+      <CodeErrorNote error={error} />
       {seconds > 0 ? (
         <AppText variant="caption" tone="muted" centered style={styles.wait}>
           {t('account.code.resendIn', { seconds })}

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useSocialSignIn } from '../../hooks/account/useSocialSignIn';
 import { useWords } from '../../hooks/useWords';
 import { SPACE, themedStyles } from '../../theme';
-import { AppText, Button, Fill, Row } from '../common';
+import { AppText, Fill, Row } from '../common';
+import { ProviderButton } from './ProviderButton';
 
 interface Props {
   onProofNeeded: (link: PendingLink) => void;
@@ -27,13 +28,11 @@ export const SocialButtons: FC<Props> = ({ onProofNeeded }) => {
         <Fill style={styles.rule} />
       </Row>
       {options.map(({ provider, start }) => (
-        <Button
+        <ProviderButton
           key={provider}
-          kind="outline"
-          icon={provider}
-          label={t(`account.signIn.${provider}`)}
+          provider={provider}
           busy={busy === provider}
-          disabled={busy && busy !== provider}
+          disabled={busy !== undefined}
           onPress={start}
         />
       ))}

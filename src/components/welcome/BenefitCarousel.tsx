@@ -1,90 +1,99 @@
-import { useRef, useState, type FC } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useState, type FC } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useWords } from '../../hooks/useWords';
-import { RADII, SPACE, themedStyles } from '../../theme';
+import { SPACE, themedStyles } from '../../theme';
 import { AppText, Row, Touchable } from '../common';
 import { SceneArt } from './SceneArt';
+import { SceneLayer } from './SceneLayer';
 import { SCENES } from './scenes';
+import { WelcomeHeader } from './WelcomeHeader';
 
-const SLIDES = Object.keys(SCENES) as (keyof typeof SCENES)[];
+interface Props {
+  artHeight: number;
+}
 
-export const BenefitCarousel: FC = () => {
+export const BenefitCarousel: FC<Props> = ({ artHeight }) => {
   const styles = useStyles();
   const { t } = useWords();
-  const pager = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(useWindowDimensions().width);
-  const [shown, setShown] = useState(0);
+  const { width } = useWindowDimensions();
+  const pager = useAnimatedRef<Animated.ScrollView>();
+  const pageOffset = useSharedValue(0);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    pageOffset.set(contentOffset.x / width);
+    scheduleOnRN(setPageIndex, Math.round(contentOffset.x / width));
+  });
 
   return (
-    <View style={styles.carousel}>
-      <ScrollView
+    <View>
+      {SCENES.map((scene, index) => (
+        <SceneLayer key={scene.name} index={index} pageOffset={pageOffset}>
+          <SceneArt scene={scene} width={width} height={artHeight} />
+        </SceneLayer>
+      ))}
+      <Animated.ScrollView
         ref={pager}
         horizontal
         pagingEnabled
         tabIndex={0}
+        bounces={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setWidth(layout.width || width)
-        }
-        onScroll={({ nativeEvent: { contentOffset } }) =>
-          setShown(Math.round(contentOffset.x / width))
-        }
+        onScroll={handleScroll}
       >
-        {SLIDES.map((slide, index) => (
+        {SCENES.map(({ name }, index) => (
           <View
-            key={slide}
-            aria-hidden={index !== shown}
-            style={[styles.slide, { width }]}
+            key={name}
+            aria-hidden={index !== pageIndex}
+            style={[
+              styles.slide,
+              { width, paddingTop: artHeight + SPACE.gutter },
+            ]}
           >
-            <View style={styles.art}>
-              <SceneArt scene={SCENES[slide]} />
-            </View>
-            <View style={styles.words}>
-              <AppText role="heading" variant="headline" centered>
-                {t(`account.welcome.${slide}.title`)}
-              </AppText>
-              <AppText tone="muted" centered>
-                {t(`account.welcome.${slide}.line`)}
-              </AppText>
-            </View>
+            <AppText role="heading" variant="headline" centered>
+              {t(`account.welcome.${name}.title`)}
+            </AppText>
+            <AppText tone="muted" centered style={styles.description}>
+              {t(`account.welcome.${name}.line`)}
+            </AppText>
           </View>
         ))}
-      </ScrollView>
-      <Row role="tablist" gap={0} style={styles.dots}>
-        {SLIDES.map((slide, index) => (
+      </Animated.ScrollView>
+      <Row role="tablist" gap={0} style={styles.indicators}>
+        {SCENES.map(({ name }, index) => (
           <Touchable
-            key={slide}
+            key={name}
             role="tab"
-            aria-label={t(`account.welcome.${slide}.title`)}
-            aria-selected={index === shown}
-            style={styles.target}
+            aria-label={t(`account.welcome.${name}.title`)}
+            aria-selected={index === pageIndex}
+            style={styles.indicatorTarget}
             onPress={() => pager.current?.scrollTo({ x: index * width })}
           >
-            <View style={[styles.dash, index === shown && styles.current]} />
+            <View
+              style={[
+                styles.indicator,
+                index === pageIndex && styles.selectedIndicator,
+              ]}
+            />
           </Touchable>
         ))}
       </Row>
+      <WelcomeHeader isOverDarkScene={!!SCENES[pageIndex]?.isDark} />
     </View>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  carousel: {
-    flexGrow: 1,
-    marginHorizontal: -SPACE.gutter,
-    marginBottom: -SPACE.gutter,
-  },
-  slide: { gap: SPACE.gutter, paddingHorizontal: SPACE.gutter },
-  art: {
-    flexGrow: 1,
-    minHeight: 200,
-    borderRadius: RADII.hero,
-    overflow: 'hidden',
-  },
-  words: { gap: 6 },
-  dots: { justifyContent: 'center' },
-  target: { justifyContent: 'center', paddingHorizontal: 4 },
-  dash: { height: 4, borderRadius: 2, backgroundColor: colors.hairline },
-  current: { backgroundColor: colors.brand },
+  slide: { alignItems: 'center', gap: 6, paddingHorizontal: SPACE.gutter },
+  description: { maxWidth: 320 },
+  indicators: { justifyContent: 'center' },
+  indicatorTarget: { justifyContent: 'center', paddingHorizontal: 4 },
+  indicator: { height: 4, borderRadius: 2, backgroundColor: colors.hairline },
+  selectedIndicator: { backgroundColor: colors.brand },
 }));

@@ -10,7 +10,7 @@ type Sending<Request> = readonly [
 
 export interface CodeRequesting<Request> {
   /** Set once there is a code to enter. `resendAt` is in the clock's elapsed time. */
-  sent?: { request: Request; resendAt: number };
+  sent?: { request: Request; resendAt: number; isNewCode: boolean };
   busy: boolean;
   error?: unknown;
   ask(request: Request): Promise<void>;
@@ -36,6 +36,7 @@ export const useCodeRequest = <Request>([
       if (wait) {
         setSent({
           request,
+          isNewCode: !reply.error,
           resendAt: clock.elapsed() + wait.retryAfterSec * 1000,
         });
       }

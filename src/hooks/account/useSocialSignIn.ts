@@ -4,7 +4,7 @@ import {
   type Provider,
   type ProviderClient,
 } from '@remanso/core/model/signIn';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useNonceMutation,
   useSignInMethodsQuery,
@@ -36,6 +36,8 @@ export const useSocialSignIn = (
   const [fetchNonce] = useNonceMutation();
   const [signIn] = useSignInMutation();
   const [busy, setBusy] = useState<Provider>();
+  // Apple returns the name only on the first authorization, so a retry reuses it.
+  const displayNames = useRef<Partial<Record<Provider, string>>>({});
 
   const start = async (
     provider: Provider,
@@ -48,7 +50,16 @@ export const useSocialSignIn = (
         .show(client, nonce)
         .catch(() => toast.warn(t('errors.identity_refused')));
       if (credential) {
-        await signIn({ ...credential, provider, nonce, language }).unwrap();
+        const displayName =
+          credential.displayName || displayNames.current[provider];
+        displayNames.current[provider] = displayName;
+        await signIn({
+          ...credential,
+          displayName,
+          provider,
+          nonce,
+          language,
+        }).unwrap();
       }
     } catch (error) {
       const link = detailsOf<PendingLink>(error, 'email_proof_needed');

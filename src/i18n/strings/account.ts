@@ -2,6 +2,12 @@ const en = {
   tagline: 'Yoga, meditation and breathwork',
   welcome: {
     trial: 'Start free trial',
+    signedOut: {
+      expired:
+        'You were signed out. Sign in again to pick up where you left off.',
+      deleted:
+        'Your account was deleted. If you have a subscription, cancel it in the store.',
+    },
     energy: {
       title: 'Wake up energised',
       line: 'Thousands of classes with expert teachers, from 3 to 90 minutes.',
@@ -43,6 +49,7 @@ const en = {
       },
     },
     email: 'E-mail address',
+    emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an address such as name@example.com.',
     textIt: 'Text me the code',
     or: 'or',
@@ -55,6 +62,8 @@ const en = {
     send: 'Send code',
     label: 'Six-digit code',
     invalid: 'The code has six digits.',
+    rateLimited_one: 'Too many tries. Try again in a minute.',
+    rateLimited_other: 'Too many tries. Try again in {{count}} minutes.',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
   },
@@ -124,7 +133,6 @@ const en = {
       'This does not cancel a subscription. To stop being charged, you must cancel it in the store.',
     type: 'Type {{word}} to confirm',
     confirm: 'Delete my account',
-    done: 'Your account was deleted',
   },
   file: {
     saved: 'Downloaded {{name}}',
@@ -148,6 +156,12 @@ const es: typeof en = {
   tagline: 'Yoga, meditación y respiración',
   welcome: {
     trial: 'Empezar la prueba gratis',
+    signedOut: {
+      expired:
+        'Tu sesión se cerró. Vuelve a entrar para seguir donde lo dejaste.',
+      deleted:
+        'Tu cuenta se eliminó. Si tienes una suscripción, cancélala en la tienda.',
+    },
     energy: {
       title: 'Amanece con energía',
       line: 'Miles de clases con docentes expertos, de 3 a 90 minutos.',
@@ -189,6 +203,7 @@ const es: typeof en = {
       },
     },
     email: 'Correo electrónico',
+    emailPlaceholder: 'nombre@ejemplo.com',
     emailInvalid: 'Escribe una dirección como nombre@ejemplo.com.',
     textIt: 'Recibirlo por SMS',
     or: 'o',
@@ -201,6 +216,8 @@ const es: typeof en = {
     send: 'Enviar código',
     label: 'Código de seis dígitos',
     invalid: 'El código tiene seis dígitos.',
+    rateLimited_one: 'Demasiados intentos. Inténtalo en un minuto.',
+    rateLimited_other: 'Demasiados intentos. Inténtalo en {{count}} minutos.',
     resend: 'Enviar otro código',
     resendIn: 'Podrás pedir otro código en {{seconds}} s',
   },
@@ -270,7 +287,6 @@ const es: typeof en = {
       'Esto no cancela tu suscripción. Para que dejen de cobrarte, debes cancelarla en la tienda.',
     type: 'Escribe {{word}} para confirmar',
     confirm: 'Eliminar mi cuenta',
-    done: 'Tu cuenta se eliminó',
   },
   file: {
     saved: 'Se descargó {{name}}',

@@ -24,7 +24,7 @@ export const AccountService = api.injectEndpoints({
       async queryFn(_arg, { extra }, _options, request) {
         const reply = await request({ method: 'DELETE', url: '/me' });
         if (!reply.error) {
-          await (extra as Extra).leave({ erase: true });
+          await (extra as Extra).leave('deleted');
         }
         return reply;
       },

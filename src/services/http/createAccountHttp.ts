@@ -1,17 +1,19 @@
 import type { Tokens } from '@remanso/core/model/account';
+import { tokensSchema } from '@remanso/core/validation/signIn';
 import {
   isAxiosError,
   type AxiosInstance,
   type InternalAxiosRequestConfig,
 } from 'axios';
 import type { TokenVault } from '../../types/device';
+import type { SignOutReason } from '../extra';
 import { createHttp } from './createHttp';
 import { toRequestError } from './RequestError';
 
 interface Bearer {
   vault: TokenVault;
   /** The sign-in is over for good. Trouble that may pass never calls this. */
-  onEnded(how: { deleted: boolean }): void;
+  onEnded(reason: SignOutReason): void;
 }
 
 /** Sends the account's token, and answers any number of 401s with one refresh and a retry each. */
@@ -34,7 +36,7 @@ export const createAccountHttp = (
     const tokens = await vault.read();
     if (!tokens) {
       // As after a backup is restored to another phone.
-      onEnded({ deleted: false });
+      onEnded('expired');
       throw new Error('No tokens are stored');
     }
     return tokens;
@@ -53,15 +55,17 @@ export const createAccountHttp = (
   const refresh = async (): Promise<void> => {
     try {
       const { refreshToken } = await readTokens();
-      const { data } = await plain.post<Tokens>('/auth/refresh', {
+      const { data } = await plain.post('/auth/refresh', {
         refreshToken,
       });
-      await vault.write(data);
-      hold(data);
+      // A proxy's 200 page must not overwrite the stored tokens.
+      const tokens = await tokensSchema.validate(data);
+      await vault.write(tokens);
+      hold(tokens);
     } catch (error) {
       const { code } = toRequestError(error);
       if (code === 'unauthorized' || code === 'account_deleted') {
-        onEnded({ deleted: code === 'account_deleted' });
+        onEnded(code === 'account_deleted' ? 'deleted' : 'expired');
       }
       throw error;
     } finally {

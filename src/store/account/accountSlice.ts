@@ -3,12 +3,14 @@ import type { Account } from '@remanso/core/model/account';
 import type { Language } from '@remanso/core/model/language';
 import type { Entitlement } from '@remanso/core/model/membership';
 import { AccountService } from '../../services/account/AccountService';
+import type { SignOutReason } from '../../services/extra';
 
 interface AccountState {
   current: Account | null;
   /** Chosen on this phone, and in force until Onboarding has saved one. */
   chosenLanguage?: Language;
   systemLanguage: Language;
+  signOutReason?: SignOutReason;
 }
 
 const initialState = (): AccountState => ({
@@ -33,6 +35,9 @@ export const accountSlice = createSlice({
     languageChosen(state, { payload }: PayloadAction<Language>) {
       state.chosenLanguage = payload;
     },
+    signedOut(state, { payload }: PayloadAction<SignOutReason | undefined>) {
+      state.signOutReason = payload;
+    },
     entitlementReceived({ current }, { payload }: PayloadAction<Entitlement>) {
       if (current) {
         current.entitlement = payload;
@@ -53,6 +58,7 @@ export const accountSlice = createSlice({
     ),
   selectors: {
     selectAccount: state => state.current,
+    selectSignOutReason: state => state.signOutReason,
     selectLanguage: ({ current, chosenLanguage, systemLanguage }) =>
       current?.user.onboarded
         ? current.user.language
@@ -60,6 +66,11 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountReceived, entitlementReceived, languageChosen } =
-  accountSlice.actions;
-export const { selectAccount, selectLanguage } = accountSlice.selectors;
+export const {
+  accountReceived,
+  entitlementReceived,
+  languageChosen,
+  signedOut,
+} = accountSlice.actions;
+export const { selectAccount, selectLanguage, selectSignOutReason } =
+  accountSlice.selectors;
