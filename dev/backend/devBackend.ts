@@ -6,6 +6,7 @@ import { realAdapters, type Adapters } from '../../backend/src/adapters';
 import { createApp } from '../../backend/src/app';
 import { openBackend, type Backend } from '../../backend/src/backend';
 import type { Context } from '../../backend/src/context';
+import type { Route } from '../../backend/src/http/route';
 import { createLog } from '../../backend/src/log';
 import { productRoutes } from '../../backend/src/routes';
 import { readSettings } from '../../backend/src/settings';
@@ -26,6 +27,7 @@ export interface DevOptions {
 export interface DevBackend extends Backend {
   url: string;
   inbox: Inbox;
+  routes: Route[];
 }
 
 /** The real backend on loopback, with the local inbox, store and sign-in handed in. */
@@ -61,19 +63,22 @@ export const startDevBackend = async ({
   });
   await prepare?.(context);
 
-  const app = createApp(context, [
+  const routes = [
     ...productRoutes(context),
     ...inboxRoutes(inbox),
     ...localSignIn.routes,
     ...localStoreRoutes(context),
     ...teacherDeskRoutes(context),
-  ]);
-  server.removeAllListeners('request').on('request', app);
+  ];
+  server
+    .removeAllListeners('request')
+    .on('request', createApp(context, routes));
 
   return {
     url,
     context,
     inbox,
+    routes,
     async close() {
       const closed = promisify(server.close).call(server);
       server.closeAllConnections();
