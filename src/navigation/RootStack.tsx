@@ -11,11 +11,14 @@ import { AvoidedScreen } from '../screens/AvoidedScreen';
 import { CertificateScreen } from '../screens/CertificateScreen';
 import { CourseScreen } from '../screens/CourseScreen';
 import { DetailScreen } from '../screens/DetailScreen';
+import { EditPlaylistScreen } from '../screens/EditPlaylistScreen';
 import { FitScreen } from '../screens/FitScreen';
+import { NewPlaylistScreen } from '../screens/NewPlaylistScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
+import { PlaylistSearchScreen } from '../screens/PlaylistSearchScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -106,6 +109,18 @@ export const RootStack: FC<Props> = ({ signedIn }) => {
               component={CertificateScreen}
             />
             <Stack.Screen name={SCREENS.playlist} component={PlaylistScreen} />
+            <Stack.Screen
+              name={SCREENS.newPlaylist}
+              component={NewPlaylistScreen}
+            />
+            <Stack.Screen
+              name={SCREENS.editPlaylist}
+              component={EditPlaylistScreen}
+            />
+            <Stack.Screen
+              name={SCREENS.playlistSearch}
+              component={PlaylistSearchScreen}
+            />
             <Stack.Screen name={SCREENS.fit} component={FitScreen} />
             <Stack.Screen name={SCREENS.avoided} component={AvoidedScreen} />
             <Stack.Screen name={SCREENS.updates} component={UpdatesScreen} />

@@ -32,6 +32,13 @@ export const LINKING: LinkingOptions<StackParams> = {
       Course: 'courses/:id',
       Certificate: 'certificates/:id',
       Playlist: 'playlists/:id',
+      NewPlaylist: {
+        path: 'playlists/new',
+        parse: { itemIds: ids => ids.split(',') },
+        stringify: { itemIds: (ids: string[]) => ids.join() },
+      },
+      EditPlaylist: 'playlists/:id/edit',
+      PlaylistSearch: 'playlists/:id/add',
       Fit: 'fit',
       Avoided: 'poses-to-avoid',
       Updates: 'updates',

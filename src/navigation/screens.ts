@@ -25,6 +25,9 @@ export const SCREENS = {
   course: 'Course',
   certificate: 'Certificate',
   playlist: 'Playlist',
+  newPlaylist: 'NewPlaylist',
+  editPlaylist: 'EditPlaylist',
+  playlistSearch: 'PlaylistSearch',
   fit: 'Fit',
   avoided: 'Avoided',
   updates: 'Updates',
@@ -66,6 +69,10 @@ export type StackParams = {
   Course: { id: string };
   Certificate: { id: string };
   Playlist: { id: string };
+  NewPlaylist:
+    { name?: string; theme?: string; itemIds?: string[] } | undefined;
+  EditPlaylist: { id: string };
+  PlaylistSearch: { id: string };
   Fit: undefined;
   Avoided: undefined;
   Updates: undefined;

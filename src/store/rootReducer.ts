@@ -4,6 +4,7 @@ import { accountSlice } from './account/accountSlice';
 import { cardsSlice } from './catalog/cardsSlice';
 import { captionsSlice } from './player/captionsSlice';
 import { exploreSlice } from './explore/exploreSlice';
+import { playlistEditsSlice } from './library/playlistEditsSlice';
 import { practiceSlice } from './practice/practiceSlice';
 import { remindersSlice } from './reminders/remindersSlice';
 import { updatesSlice } from './updates/updatesSlice';
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   cardsSlice,
   captionsSlice,
   exploreSlice,
+  playlistEditsSlice,
   practiceSlice,
   remindersSlice,
   updatesSlice,

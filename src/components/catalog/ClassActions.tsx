@@ -11,6 +11,7 @@ import { useIsMember } from '../../hooks/useAccount';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
 import { Button, Fill, Note, Row } from '../common';
+import { AddToPlaylistButton } from '../library/AddToPlaylistButton';
 import { SaveButton } from './SaveButton';
 
 interface Props {
@@ -39,6 +40,7 @@ export const ClassActions: FC<Props> = ({ card }) => {
           />
         </Fill>
         <SaveButton raised card={card} />
+        <AddToPlaylistButton contentId={card.id} />
       </Row>
       {!!left && !locked && (
         <Button
