@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import { signInAdapters, type SignInAdapters } from './auth/adapters';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import {
-  membershipAdapters,
+  createMembershipAdapters,
   type MembershipAdapters,
 } from './membership/adapters';
 import type { Settings } from './settings';
@@ -19,5 +19,5 @@ export const realAdapters = (settings: Settings, log: Logger): Adapters => ({
   mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   now: () => new Date(),
   ...signInAdapters(settings),
-  ...membershipAdapters(settings),
+  ...createMembershipAdapters(settings),
 });

@@ -23,7 +23,7 @@ export const GOOGLE_PRODUCTS: Products = {
   annual: { productId: GOOGLE_PRODUCT_ID, basePlanId: 'annual' },
 };
 
-export const planOf = (
+export const findPlan = (
   products: Products,
   { productId, basePlanId }: Product,
 ): Plan | undefined =>

@@ -13,7 +13,8 @@ import { readSettings } from '../../backend/src/settings';
 import { DEV_DEFAULTS } from './defaults';
 import { inboxRoutes, openInbox, type Inbox } from './inbox';
 import { createLocalSignIn } from './localSignIn';
-import { localStoreAdapters, localStoreRoutes } from './localStore';
+import { addLocalStore } from './localStore';
+import { createLocalStoreRoutes } from './localStoreRoutes';
 import { teacherDeskRoutes } from './teacherDesk';
 
 export interface DevOptions {
@@ -58,7 +59,7 @@ export const startDevBackend = async ({
   const { context, close } = await openBackend(settings, {
     ...real,
     ...localSignIn.adapters,
-    ...localStoreAdapters(real),
+    ...addLocalStore(real),
     ...adapters,
   });
   await prepare?.(context);
@@ -67,7 +68,7 @@ export const startDevBackend = async ({
     ...productRoutes(context),
     ...inboxRoutes(inbox),
     ...localSignIn.routes,
-    ...localStoreRoutes(context),
+    ...createLocalStoreRoutes(context),
     ...teacherDeskRoutes(context),
   ];
   server

@@ -6,31 +6,29 @@ import {
   type Entitlement,
 } from '@remanso/core/model/membership';
 import { choice, text } from '@remanso/core/validation/fields';
-import { addDays, addMonths } from 'date-fns';
+import { addDays, addMonths, subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { date, object, type InferType } from 'yup';
 import { findOrCreateUser } from '../../backend/src/account/queries';
 import type { Context } from '../../backend/src/context';
 import { parse } from '../../backend/src/http/parse';
-import { route, type Route } from '../../backend/src/http/route';
 import type { MembershipAdapters } from '../../backend/src/membership/adapters';
 import { entitlementOf } from '../../backend/src/membership/entitlements';
-import { recordNews } from '../../backend/src/membership/record';
-import type { News } from '../../backend/src/membership/store';
+import { saveSnapshot } from '../../backend/src/membership/snapshots';
+import type { PurchaseSnapshot } from '../../backend/src/membership/storeAdapter';
 import { subscriptions } from '../../backend/src/membership/tables';
-
-export const LOCAL_STORE = 'local';
+import { LOCAL_STORE } from './localStoreModel';
 
 const GRACE_DAYS = 16;
 
-/** A local receipt is a sale as plain JSON. */
-const saleSchema = object({
+/** A local receipt is this object, serialised as unsigned JSON. */
+const localPurchaseSchema = object({
   purchaseId: text(64).required(),
   status: choice(MEMBERSHIP_STATUSES).required(),
   plan: choice(PLANS).required(),
-  at: date().required(),
+  purchasedAt: date().required(),
 }).json();
-export type Sale = InferType<typeof saleSchema>;
+type LocalPurchase = InferType<typeof localPurchaseSchema>;
 
 export const membershipSchema = object({
   email: text(254).lowercase().required(),
@@ -38,64 +36,69 @@ export const membershipSchema = object({
   plan: choice(PLANS).nullable(),
 });
 
-/** Each address is a store account, which keeps its purchase when ours is deleted. */
-export const purchaseIdOf = (email: string): string => hash('sha256', email);
+export const createReceipt = (purchase: LocalPurchase): string =>
+  JSON.stringify(purchase);
 
-const newsOf = ({ purchaseId, status, plan, at }: Sale): News => {
-  const lapsed = status === 'grace' || status === 'expired';
-  const paidUntil =
-    status === 'trial'
-      ? addDays(at, TRIAL_DAYS)
-      : addMonths(at, plan === 'annual' ? 12 : 1);
-  const endsAt = lapsed ? addDays(at, -1) : paidUntil;
+/** Each `email` acts as a store account, so its purchase survives account deletion. */
+export const getPurchaseId = (email: string): string => hash('sha256', email);
+
+const getPeriodEnd = ({ status, plan, purchasedAt }: LocalPurchase): Date => {
+  if (status === 'trial') {
+    return addDays(purchasedAt, TRIAL_DAYS);
+  }
+  if (status === 'active') {
+    return addMonths(purchasedAt, plan === 'annual' ? 12 : 1);
+  }
+  return subDays(purchasedAt, 1);
+};
+
+const toLocalSnapshot = (purchase: LocalPurchase): PurchaseSnapshot => {
+  const { purchaseId, status, plan, purchasedAt } = purchase;
+  const endsAt = getPeriodEnd(purchase);
   return {
     purchaseId,
     period: {
       periodId: purchaseId,
       plan,
       state: status === 'trial' ? 'trial' : 'active',
-      startedAt: at,
+      startedAt: purchasedAt,
       endsAt,
-      periodAsOf: at,
+      periodAsOf: purchasedAt,
     },
     renewal: {
       willRenew: status !== 'expired',
       graceEndsAt: status === 'grace' ? addDays(endsAt, GRACE_DAYS) : null,
-      renewalAsOf: at,
+      renewalAsOf: purchasedAt,
     },
   };
 };
 
-export const localStoreAdapters = ({
+export const addLocalStore = ({
   stores,
 }: MembershipAdapters): MembershipAdapters => ({
   stores: new Map(stores).set(LOCAL_STORE, {
-    verify: async receipt => newsOf(parse(saleSchema, receipt)),
+    verifyReceipt: async receipt =>
+      toLocalSnapshot(parse(localPurchaseSchema, receipt)),
   }),
 });
 
-/** Makes the account too, if the address has none. */
+/** Creates the account for `email` if it does not exist. */
 export const setLocalMembership = async (
   context: Context,
   { email, status, plan }: InferType<typeof membershipSchema>,
 ): Promise<Entitlement> => {
   const { db, now } = context;
-  const { id } = await findOrCreateUser(db, email);
-  const purchaseId = purchaseIdOf(email);
+  const user = await findOrCreateUser(db, email);
+  const purchaseId = getPurchaseId(email);
   await db.delete(subscriptions).where(eq(subscriptions.periodId, purchaseId));
   if (status !== 'none') {
-    const sale = { purchaseId, status, plan: plan ?? 'monthly', at: now() };
-    await recordNews(context, LOCAL_STORE, newsOf(sale), id);
+    const snapshot = toLocalSnapshot({
+      purchaseId,
+      status,
+      plan: plan ?? 'monthly',
+      purchasedAt: now(),
+    });
+    await saveSnapshot(context, LOCAL_STORE, snapshot, user.id);
   }
-  return entitlementOf(context, id);
+  return entitlementOf(context, user.id);
 };
-
-export const localStoreRoutes = (context: Context): Route[] => [
-  route({
-    method: 'put',
-    path: '/dev/membership',
-    access: 'public',
-    body: membershipSchema,
-    handle: ({ body }) => setLocalMembership(context, body),
-  }),
-];

@@ -1,7 +1,7 @@
 import { Logger, run, type Runner } from 'graphile-worker';
 import { ACCOUNT_CRON, accountTasks } from '../account/tasks';
 import type { Context } from '../context';
-import { MEMBERSHIP_CRON, membershipTasks } from '../membership/tasks';
+import { MEMBERSHIP_CRON, createMembershipTasks } from '../membership/tasks';
 import { teachingTasks } from '../teaching/tasks';
 
 export const startWorker = (context: Context): Promise<Runner> =>
@@ -11,10 +11,10 @@ export const startWorker = (context: Context): Promise<Runner> =>
     noHandleSignals: true,
     taskList: {
       ...accountTasks(context),
-      ...membershipTasks(context),
+      ...createMembershipTasks(context),
       ...teachingTasks(context),
     },
-    crontab: [...ACCOUNT_CRON, ...MEMBERSHIP_CRON, ''].join('\n') || '\n',
+    crontab: [...ACCOUNT_CRON, ...MEMBERSHIP_CRON].join('\n'),
     // The worker's own messages quote the error, and so may quote personal data.
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
       if (level === 'error') {

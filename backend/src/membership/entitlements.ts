@@ -6,7 +6,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { maxBy, memoize } from 'lodash-es';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
-import { standingOf } from './standing';
+import { getSubscriptionAccess } from './subscriptionAccess';
 import { subscriptions } from './tables';
 
 type Reader = Pick<Context, 'db' | 'now'>;
@@ -39,7 +39,10 @@ export const entitlementOf = async (
   userId: string,
 ): Promise<Entitlement> => {
   const rows = await subscriptionsQuery(db).execute({ userId });
-  const all = rows.map(row => ({ ...row, ...standingOf(row, now()) }));
+  const all = rows.map(row => ({
+    ...row,
+    ...getSubscriptionAccess(row, now()),
+  }));
   const live = all.filter(({ status }) => status !== 'expired');
   const longest = maxBy(all, 'expiresAt');
   return {
