@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { CrashBoundary } from './src/components/common/CrashBoundary';
 import { LanguageProvider } from './src/components/common/LanguageProvider';
 import { Launch } from './src/components/common/Launch';
 import { Toasts } from './src/components/common/Toasts';
@@ -27,7 +28,9 @@ export const App: FC<Props> = ({ device }) => {
             {opened ? (
               <Provider key={opened.userId} store={opened.store}>
                 <LanguageProvider>
-                  <RootStack signedIn={opened.userId !== null} />
+                  <CrashBoundary>
+                    <RootStack signedIn={opened.userId !== null} />
+                  </CrashBoundary>
                 </LanguageProvider>
               </Provider>
             ) : (

@@ -23,6 +23,11 @@ const en = {
     progress: 'Progress',
     teacherHub: 'Teacher Hub',
   },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Your practice is saved. Restart Remanso to carry on.',
+    restart: 'Restart',
+  },
   errors: {
     offline: 'This needs a connection. Check yours and try again.',
     invalid_input: 'Something there isn’t right. Check it and try again.',
@@ -60,6 +65,11 @@ const es: typeof en = {
     library: 'Biblioteca',
     progress: 'Progreso',
     teacherHub: 'Docentes',
+  },
+  crash: {
+    title: 'Algo salió mal',
+    description: 'Tu práctica está guardada. Reinicia Remanso para continuar.',
+    restart: 'Reiniciar',
   },
   errors: {
     offline: 'Hace falta conexión. Revisa la tuya e inténtalo de nuevo.',
