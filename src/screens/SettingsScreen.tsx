@@ -3,6 +3,7 @@ import { AccountRows } from '../components/account/AccountRows';
 import { ProfileRow } from '../components/account/ProfileRow';
 import { LEVEL_ICONS } from '../components/catalog/icons';
 import { Card, ListRow, Page, Section, TopBar } from '../components/common';
+import { MembershipSettings } from '../components/membership/MembershipSettings';
 import { NotificationsSection } from '../components/reminders/NotificationsSection';
 import { useAccount } from '../hooks/useAccount';
 import { useWords } from '../hooks/useWords';
@@ -38,6 +39,7 @@ export const SettingsScreen: FC<ScreenProps<'Settings'>> = ({ navigation }) => {
           />
         </Card>
       </Section>
+      <MembershipSettings />
       <Section title={t('account.settings.practice')}>
         <Card rows>
           <ProfileRow

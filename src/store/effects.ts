@@ -2,6 +2,7 @@ import { followMembership } from './account/followMembership';
 import { keepVocabulary } from './catalog/keepVocabulary';
 import { followConnection } from './connection/followConnection';
 import { keepLearning } from './learning/keepLearning';
+import { syncEntitlement } from './membership/syncEntitlement';
 import { keepPracticeSynced } from './practice/keepPracticeSynced';
 import { scheduleReminders } from './reminders/scheduleReminders';
 import type { Effect } from './types';
@@ -9,6 +10,7 @@ import type { Effect } from './types';
 export const EFFECTS: Effect[] = [
   followConnection,
   followMembership,
+  syncEntitlement,
   keepVocabulary,
   keepPracticeSynced,
   scheduleReminders,

@@ -1,6 +1,7 @@
 import type { Tokens } from '@remanso/core/model/account';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Billing } from './billing';
 import type { FileSaver } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { Sharing } from './sharing';
@@ -45,6 +46,7 @@ export interface Device {
   clock: Clock;
   vault: TokenVault;
   social: SocialPrompts;
+  billing: Billing;
   files: FileSaver;
   sharing: Sharing;
   reminders: ReminderScheduler;

@@ -1,4 +1,5 @@
 import { systemClock } from '../../src/config/systemClock';
+import { createFakeBilling } from './fakeBilling';
 
 export const memoryVault = (tokens = null) => ({
   read: async () => tokens,
@@ -16,6 +17,7 @@ export const createTestDevice = parts => ({
   clock: systemClock,
   vault: memoryVault({ accessToken: 'access', refreshToken: 'refresh' }),
   social: { apple: dismissedPrompt, google: dismissedPrompt },
+  billing: createFakeBilling(),
   files: { save: async () => ({ status: 200 }) },
   sharing: { shareImage: async () => {}, saveImage: async () => true },
   reminders: {

@@ -1,5 +1,6 @@
 import { systemClock } from '../../../src/config/systemClock';
 import type { Device } from '../../../src/types/device';
+import { createLocalBilling } from '../../device/localBilling';
 import { createLocalSocial } from '../../device/localSocial';
 import { browserFiles } from './browserFiles';
 import { browserReminders } from './browserReminders';
@@ -7,6 +8,7 @@ import { browserSharing } from './browserSharing';
 import { CssGradient } from './CssGradient';
 import { FrameHtmlView } from './FrameHtmlView';
 import { localVault } from './localVault';
+import { onStoreChange } from './storeChanges';
 
 const apiUrl = `${window.location.origin}/api`;
 
@@ -15,6 +17,7 @@ export const browserDevice: Device = {
   clock: systemClock,
   vault: localVault,
   social: createLocalSocial(apiUrl),
+  billing: createLocalBilling(apiUrl, onStoreChange),
   files: browserFiles,
   reminders: browserReminders,
   sharing: browserSharing,
