@@ -19,6 +19,9 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 const HEIGHT = 58;
 
+// Cancels the tab's padding, so that five labels fit on a 320-point screen.
+const LABEL_STYLE = { ...TYPE.tag, marginHorizontal: -5, maxWidth: 80 };
+
 const tab = (
   title: string,
   icon: IconName,
@@ -45,7 +48,8 @@ export const TabBar: FC = () => {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: TYPE.tag,
+        tabBarLabelStyle: LABEL_STYLE,
+        tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: HEIGHT + bottom },
       }}
@@ -78,7 +82,10 @@ export const TabBar: FC = () => {
         <Tabs.Screen
           name={SCREENS.teacherTab}
           component={TeacherHubScreen}
-          options={tab(t('common.tabs.teacherHub'), 'school-outline', 'school')}
+          options={{
+            ...tab(t('common.tabs.teacherHub'), 'school-outline', 'school'),
+            tabBarLabel: t('teaching.tabLabel'),
+          }}
         />
       )}
     </Tabs.Navigator>

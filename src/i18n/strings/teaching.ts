@@ -1,4 +1,5 @@
 const en = {
+  tabLabel: 'Teach',
   tabs: { ledger: 'CEU ledger', trainings: 'Trainings' },
   hours: '{{hours, number}} h',
   ledger: {
@@ -56,6 +57,7 @@ const en = {
 };
 
 const es: typeof en = {
+  tabLabel: 'Docentes',
   tabs: { ledger: 'Registro de CEU', trainings: 'Formaciones' },
   hours: '{{hours, number}} h',
   ledger: {
@@ -72,7 +74,7 @@ const es: typeof en = {
   trainings: {
     fullPrice: 'Precio general',
     teacherPrice: 'Precio docente',
-    saving: 'Ahorra un {{percent}} %',
+    saving: '−{{percent}} %',
     buy: 'Comprar',
     checkout: 'El pago se abre en tu navegador.',
     emptyTitle: 'No hay formaciones abiertas ahora',
