@@ -5,9 +5,10 @@ import { themedStyles } from '../../theme';
 interface Props {
   percent: number;
   label: string;
+  thin?: boolean;
 }
 
-export const ProgressBar: FC<Props> = ({ percent, label }) => {
+export const ProgressBar: FC<Props> = ({ percent, label, thin }) => {
   const styles = useStyles();
   return (
     <View
@@ -17,7 +18,7 @@ export const ProgressBar: FC<Props> = ({ percent, label }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={styles.track}
+      style={[styles.track, thin && styles.thin]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
@@ -31,5 +32,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.hairline,
   },
+  thin: { height: 3, borderRadius: 0 },
   fill: { flex: 1, borderRadius: 4, backgroundColor: colors.brand },
 }));

@@ -1,6 +1,6 @@
 import type { ContentCard } from '@remanso/core/model/catalog';
 import type { FC } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import type { LoadingItem } from '../../hooks/catalog/useItem';
 import { useReadingProgress } from '../../hooks/learning/useReadingProgress';
@@ -48,9 +48,11 @@ export const Article: FC<Props> = ({
         </TopBar>
       }
     >
-      <View style={styles.progress}>
-        <ProgressBar percent={percent} label={t('learning.reader.progress')} />
-      </View>
+      <ProgressBar
+        thin
+        percent={percent}
+        label={t('learning.reader.progress')}
+      />
       <ScrollView
         // Android's overscroll stretch crashes on a very tall WebView.
         overScrollMode="never"
@@ -80,10 +82,8 @@ export const Article: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.chips },
   content: {
     gap: SPACE.gutter,
     padding: SPACE.gutter,
-    paddingTop: SPACE.chips,
   },
 });

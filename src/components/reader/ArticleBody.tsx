@@ -53,7 +53,7 @@ export const ArticleBody: FC<Props> = memo(
             onLinkPress={handleLinkPress}
           />
         </View>
-        {!isLoaded && <Skeleton rows={3} />}
+        {!isLoaded && <Skeleton rows={10} height={14} />}
       </>
     );
   },

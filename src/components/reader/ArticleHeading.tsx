@@ -20,7 +20,10 @@ export const ArticleHeading: FC<Props> = memo(({ card, item }) => {
   const facts: Fact[] = [
     ['account-outline', card.teacherName ?? ''],
     ['clock-outline', words.length(card)],
-    ['calendar-blank-outline', date(card.publishedAt)],
+    [
+      'calendar-blank-outline',
+      date(card.publishedAt, { month: 'short', year: 'numeric' }),
+    ],
   ];
   return (
     <View style={styles.heading}>

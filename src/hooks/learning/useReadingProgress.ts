@@ -10,7 +10,8 @@ import {
 } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { selectProgress } from '../../store/practice/selectors';
-import { useAppStore } from '../useStore';
+import type { RootState } from '../../store/types';
+import { useAppSelector } from '../useStore';
 import { useSaveReadingProgress } from './useSaveReadingProgress';
 
 const SCROLL_THROTTLE_MS = 50;
@@ -22,49 +23,57 @@ interface ReadingProgress {
   setBodyBottom: (y: number) => void;
 }
 
+const selectResumePercent = (state: RootState, articleId: string): number => {
+  const savedPercent = selectProgress(state, articleId)?.percent ?? 0;
+  return isComplete(savedPercent) ? 0 : Math.round(savedPercent);
+};
+
 /** Tracks an article's scroll position as a percentage, and restores the saved one. */
 export const useReadingProgress = (card: ContentCard): ReadingProgress => {
-  const store = useAppStore();
   const saveProgress = useSaveReadingProgress(card);
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [bodyBottom, setBodyBottom] = useState(0);
-  const [percent, setPercent] = useState(() => {
-    const saved = selectProgress(store.getState(), card.id)?.percent ?? 0;
-    return isComplete(saved) ? 0 : saved;
-  });
+  const [scrolledPercent, setScrolledPercent] = useState<number>();
+  const resumePercent = useAppSelector(state =>
+    selectResumePercent(state, card.id),
+  );
+
+  const hasScrolled = scrolledPercent !== undefined;
+  const percent = scrolledPercent ?? resumePercent;
   const isMeasured = viewportHeight > 0 && bodyBottom > 0;
   const scrollRange = bodyBottom - viewportHeight;
+  const fitsViewport = isMeasured && isComplete(readingPercent(0, scrollRange));
 
   const updatePercent = (nextPercent: number): void => {
-    setPercent(nextPercent);
+    setScrolledPercent(nextPercent);
     saveProgress(nextPercent);
   };
 
-  const handleScroll = (offset: number): void => {
-    const nextPercent = readingPercent(offset, scrollRange);
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const nextPercent = readingPercent(
+      nativeEvent.contentOffset.y,
+      scrollRange,
+    );
     if (isMeasured && nextPercent !== percent) {
-      hasScrolled.current = true;
       updatePercent(nextPercent);
     }
   };
 
-  // Runs again whenever a font or image load changes the body's height.
-  const handleScrollRangeChange = useEffectEvent((range: number) => {
-    const fitsViewport = isComplete(readingPercent(0, range));
+  const markAsRead = useEffectEvent(() => updatePercent(100));
+  useEffect(() => {
     if (fitsViewport) {
-      updatePercent(100);
-    } else if (!hasScrolled.current) {
-      const y = (range * percent) / 100;
+      markAsRead();
+    }
+  }, [fitsViewport]);
+
+  // Reruns when an image load resizes the body, or a sync changes the position.
+  useEffect(() => {
+    if (isMeasured && !hasScrolled && resumePercent > 0) {
+      const y = (scrollRange * resumePercent) / 100;
       scrollViewRef.current?.scrollTo({ y, animated: false });
     }
-  });
-  useEffect(() => {
-    if (isMeasured) {
-      handleScrollRangeChange(scrollRange);
-    }
-  }, [isMeasured, scrollRange]);
+  }, [isMeasured, hasScrolled, scrollRange, resumePercent]);
 
   return {
     percent,
@@ -73,7 +82,10 @@ export const useReadingProgress = (card: ContentCard): ReadingProgress => {
       ref: scrollViewRef,
       scrollEventThrottle: SCROLL_THROTTLE_MS,
       onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
-      onScroll: event => handleScroll(event.nativeEvent.contentOffset.y),
+      onScroll: handleScroll,
+      // Throttling can drop the last scroll event, which carries the final offset.
+      onScrollEndDrag: handleScroll,
+      onMomentumScrollEnd: handleScroll,
     },
   };
 };
