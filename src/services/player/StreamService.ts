@@ -3,18 +3,18 @@ import type { Stream } from '@remanso/core/model/playback';
 import { urlLifeSec } from '@remanso/core/rules/playback';
 import { api } from '../api';
 import type { Extra } from '../extra';
-import { readCues, type Cue } from './captionCues';
+import { parseCues, type Cue } from './captionCues';
 
-export interface HeldStream extends Stream {
-  /** When its URLs expire by the phone's own clock, however wrong that is. */
-  goodUntil: number;
+export interface SignedStream extends Stream {
+  /** The expiry in device time, which may differ from the backend time of `expiresAt`. */
+  expiresAtMs: number;
 }
 
 export const StreamService = api.injectEndpoints({
   endpoints: build => ({
-    stream: build.query<HeldStream, { id: string; language: Language }>({
+    stream: build.query<SignedStream, { id: string; language: Language }>({
       async queryFn({ id, language }, { extra }, _options, request) {
-        const askedAt = (extra as Extra).device.clock.now();
+        const requestedAtMs = (extra as Extra).device.clock.now();
         const { data, error } = await request({
           url: `/content/${encodeURIComponent(id)}/stream`,
           params: { language },
@@ -23,8 +23,9 @@ export const StreamService = api.injectEndpoints({
           return { error };
         }
         const stream = data as Stream;
-        const goodUntil = askedAt + urlLifeSec(stream.durationSec) * 1000;
-        return { data: { ...stream, goodUntil } };
+        const expiresAtMs =
+          requestedAtMs + urlLifeSec(stream.durationSec) * 1000;
+        return { data: { ...stream, expiresAtMs } };
       },
       providesTags: ['Gated'],
       keepUnusedDataFor: 5,
@@ -37,7 +38,7 @@ export const StreamService = api.injectEndpoints({
           .catch(() => null);
         return text === null
           ? { error: { code: 'unavailable' } }
-          : { data: readCues(text) };
+          : { data: parseCues(text) };
       },
       keepUnusedDataFor: 0,
     }),

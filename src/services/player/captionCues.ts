@@ -7,20 +7,20 @@ export interface Cue {
 }
 
 // Publishing rewrites every caption file to this one form of WebVTT.
-const CUE = /^(\S+) --> (\S+)((?:\n.+)+)/gm;
+const CUE_PATTERN = /^(\S+) --> (\S+)((?:\n.+)+)/gm;
 
-const secondsOf = (time: string): number =>
+const parseTimestampSec = (time: string): number =>
   Date.parse(`1970-01-01T${time}Z`) / 1000;
 
-export const readCues = (webVtt: string): Cue[] =>
-  Array.from(webVtt.matchAll(CUE), ([, start, end, words]) => ({
-    startSec: secondsOf(start!),
-    endSec: secondsOf(end!),
-    text: decode(words!.replace(/<[^>]*>/g, '')).trim(),
+export const parseCues = (webVtt: string): Cue[] =>
+  Array.from(webVtt.matchAll(CUE_PATTERN), ([, start, end, payload]) => ({
+    startSec: parseTimestampSec(start!),
+    endSec: parseTimestampSec(end!),
+    text: decode(payload!.replace(/<[^>]*>/g, '')).trim(),
   }));
 
-/** What is being said. Cues that overlap each get a line. */
-export const wordsAt = (cues: Cue[], positionSec: number): string =>
+/** Returns the text of the cues at `positionSec`, one line for each. */
+export const getCaptionText = (cues: Cue[], positionSec: number): string =>
   cues
     .filter(cue => cue.startSec <= positionSec && positionSec < cue.endSec)
     .map(cue => cue.text)
