@@ -52,7 +52,8 @@ await writeFile(
       private: true,
       type: 'module',
       scripts: {
-        start: 'node --enable-source-maps src/main.js',
+        // Without exec, the shell that npm spawns does not forward SIGTERM.
+        start: 'exec node --enable-source-maps src/main.js',
         office: 'node src/office.js',
       },
     },
