@@ -14,7 +14,9 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['test/faults/**/*.test.js'],
+          globalSetup: 'test/support/productionBuildSetup.js',
           testTimeout: 600_000,
+          expect: { poll: { timeout: 30_000 } },
         },
       },
     ],
