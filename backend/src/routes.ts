@@ -5,10 +5,11 @@ import type { Context } from './context';
 import { discoveryRoutes } from './discovery/routes';
 import { healthRoutes } from './http/health';
 import type { Route } from './http/route';
+import { createJournalRoutes } from './journal/routes';
 import { learningRoutes } from './learning/routes';
 import { libraryRoutes } from './library/routes';
 import { mediaRoutes } from './media/routes';
-import { membershipRoutes } from './membership/routes';
+import { createMembershipRoutes } from './membership/routes';
 import { practiceRoutes } from './practice/routes';
 import { editorRoutes } from './publishing/routes';
 import { searchRoutes } from './search/routes';
@@ -26,7 +27,8 @@ export const productRoutes = (context: Context): Route[] =>
     healthRoutes,
     signInRoutes,
     accountRoutes,
-    membershipRoutes,
+    createMembershipRoutes,
+    createJournalRoutes,
     libraryRoutes,
     learningRoutes,
     teachingRoutes,

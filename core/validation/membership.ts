@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
-import { text } from './fields';
+import { LANGUAGES } from '../model/language';
+import { choice, text } from './fields';
 
 export const receiptSchema = object({
   store: text(20).required(),
@@ -11,3 +12,5 @@ export type Receipt = InferType<typeof receiptSchema>;
 export const notificationSchema = object({
   signedPayload: text(90_000).required(),
 });
+
+export const journalQuerySchema = object({ language: choice(LANGUAGES) });

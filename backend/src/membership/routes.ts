@@ -10,7 +10,7 @@ import { entitlementOf } from './entitlements';
 import { claimReceipt } from './receipts';
 import { saveSnapshot } from './snapshots';
 
-export const membershipRoutes = (context: Context): Route[] => [
+export const createMembershipRoutes = (context: Context): Route[] => [
   route({
     method: 'post',
     path: '/entitlements/verify',
