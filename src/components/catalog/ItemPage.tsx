@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
 import type { FC, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useItem } from '../../hooks/catalog/useItem';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
-import {
-  AppText,
-  ErrorNotice,
-  IconButton,
-  Page,
-  Skeleton,
-  TopBar,
-} from '../common';
+import { AppText, ErrorNotice, Page, Skeleton, TopBar } from '../common';
 import { Facts } from './Facts';
+import { HeroPage } from './HeroPage';
 import { LEVEL_ICONS } from './icons';
 import { ItemTags } from './ItemTags';
 import { LanguageNote } from './LanguageNote';
@@ -33,85 +26,70 @@ interface Props {
 export const ItemPage: FC<Props> = ({ id, renderActions, renderMore }) => {
   const { t } = useWords();
   const words = useCardWords();
-  const navigation = useNavigation();
   const { card, item, error, refetch } = useItem(id);
-  const waiting = error ? (
+  const placeholder = error ? (
     <ErrorNotice error={error} onRetry={refetch} />
   ) : (
     <Skeleton rows={3} />
   );
 
   if (!card) {
-    return <Page header={<TopBar />}>{waiting}</Page>;
+    return <Page header={<TopBar />}>{placeholder}</Page>;
   }
 
   const eyebrow = new Set([t(`catalog.types.${card.type}`), words.kind(card)]);
   return (
-    <Page fixed>
-      <IconButton
-        raised
-        icon="arrow-left"
-        label={t('common.back')}
-        style={styles.back}
-        onPress={navigation.goBack}
-      />
-      <ScrollView>
+    <HeroPage
+      title={words.title(card)}
+      hero={
         <Poster
           url={card.posterUrl}
           sharperUrl={item?.heroUrl}
           style={styles.hero}
         />
-        <View style={styles.content}>
-          <View style={styles.heading}>
-            <AppText variant="eyebrow" tone="brand">
-              {[...eyebrow].join(' · ')}
-            </AppText>
-            <AppText role="heading" variant="headline">
-              {words.title(card)}
-            </AppText>
-            <Facts
-              facts={[
-                ['clock-outline', words.length(card)],
-                [LEVEL_ICONS[card.level], t(`catalog.levels.${card.level}`)],
-                [
-                  'web',
-                  card.languages
-                    .map(language => t(`catalog.languages.${language}`))
-                    .join(', '),
-                ],
-              ]}
-            />
-            {item && <LanguageNote item={item} />}
-          </View>
-          {renderActions(card)}
-          {item ? (
-            <>
-              {!!item.description.en && (
-                <AppText>{words.text(item.description)}</AppText>
-              )}
-              <ItemTags item={item} />
-              {item.teacherId && item.teacherName && (
-                <TeacherLink id={item.teacherId} name={item.teacherName} />
-              )}
-              {renderMore?.(item)}
-            </>
-          ) : (
-            waiting
+      }
+    >
+      <View style={styles.heading}>
+        <AppText variant="eyebrow" tone="brand">
+          {[...eyebrow].join(' · ')}
+        </AppText>
+        <AppText role="heading" variant="headline">
+          {words.title(card)}
+        </AppText>
+        <Facts
+          facts={[
+            ['clock-outline', words.length(card)],
+            [LEVEL_ICONS[card.level], t(`catalog.levels.${card.level}`)],
+            [
+              'web',
+              card.languages
+                .map(language => t(`catalog.languages.${language}`))
+                .join(', '),
+            ],
+          ]}
+        />
+        {item && <LanguageNote item={item} />}
+      </View>
+      {renderActions(card)}
+      {item ? (
+        <>
+          {!!item.description.en && (
+            <AppText>{words.text(item.description)}</AppText>
           )}
-        </View>
-      </ScrollView>
-    </Page>
+          <ItemTags item={item} />
+          {item.teacherId && item.teacherName && (
+            <TeacherLink id={item.teacherId} name={item.teacherName} />
+          )}
+          {renderMore?.(item)}
+        </>
+      ) : (
+        placeholder
+      )}
+    </HeroPage>
   );
 };
 
 const styles = StyleSheet.create({
-  back: {
-    position: 'absolute',
-    top: SPACE.cards,
-    left: SPACE.padding,
-    zIndex: 1,
-  },
   hero: { aspectRatio: 3 / 2 },
-  content: { gap: SPACE.gutter, padding: SPACE.gutter },
   heading: { gap: SPACE.chips },
 });
