@@ -10,6 +10,7 @@ import { Toasts } from './src/components/common/Toasts';
 import { DeviceContext } from './src/hooks/useDevice';
 import { RootStack } from './src/navigation/RootStack';
 import { createStoreHost } from './src/store/storeHost';
+import { themedStyles } from './src/theme';
 import type { Device } from './src/types/device';
 
 interface Props {
@@ -17,12 +18,13 @@ interface Props {
 }
 
 export const App: FC<Props> = ({ device }) => {
+  const styles = useStyles();
   const [host] = useState(() => createStoreHost(device));
   const opened = useSyncExternalStore(host.subscribe, host.current);
 
   return (
     <DeviceContext value={device}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <KeyboardProvider>
             {opened ? (
@@ -43,3 +45,8 @@ export const App: FC<Props> = ({ device }) => {
     </DeviceContext>
   );
 };
+
+const useStyles = themedStyles(colors => ({
+  // Opaque, because the native launch screen stays behind the root view.
+  root: { flex: 1, backgroundColor: colors.page },
+}));

@@ -30,6 +30,7 @@ import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAccountQuery } from '../services/account/AccountService';
 import { selectAccount } from '../store/account/accountSlice';
 import { LINKING } from './linking';
+import { getPageOrientation } from './orientation';
 import { SCREENS, type StackParams } from './screens';
 import { TabBar } from './TabBar';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -70,7 +71,12 @@ export const RootStack: FC<Props> = ({ signedIn }) => {
       linking={LINKING}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          orientation: getPageOrientation(),
+        }}
+      >
         {!signedIn && (
           <>
             <Stack.Screen name={SCREENS.welcome} component={WelcomeScreen} />
@@ -98,6 +104,7 @@ export const RootStack: FC<Props> = ({ signedIn }) => {
                 animation: 'fade',
                 gestureEnabled: false,
                 autoHideHomeIndicator: true,
+                orientation: 'default',
               }}
             />
             <Stack.Screen name={SCREENS.detail} component={DetailScreen} />

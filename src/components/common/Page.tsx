@@ -1,8 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type FC, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+  type Edge,
+} from 'react-native-safe-area-context';
 import { COLUMN, DARK, SPACE, themedStyles, useColors } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -19,6 +26,7 @@ interface Props {
 
 export const Page: FC<Props> = ({ header, footer, fixed, children }) => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const dark = useColors() === DARK;
   const overTabs = use(BottomTabBarHeightContext) !== undefined;
 
@@ -42,7 +50,14 @@ export const Page: FC<Props> = ({ header, footer, fixed, children }) => {
             {children}
           </KeyboardAwareScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            style={styles.footer}
+          >
+            {footer}
+          </KeyboardStickyView>
+        )}
       </View>
     </SafeAreaView>
   );
@@ -61,5 +76,6 @@ const useStyles = themedStyles(colors => ({
     gap: 4,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.cards,
+    backgroundColor: colors.page,
   },
 }));
