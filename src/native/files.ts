@@ -1,5 +1,9 @@
+import debounce from 'lodash/debounce';
 import { PermissionsAndroid, Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, {
+  type FetchBlobResponse,
+  type StatefulPromise,
+} from 'react-native-blob-util';
 import type { FileSaver } from '../types/files';
 
 const SCOPED_STORAGE_API = 29;
@@ -21,12 +25,27 @@ export const copyToDownloads = async (
   ).finally(() => BlobUtil.fs.unlink(path));
 };
 
+/**
+ * Cancels `task` after `timeoutMs` without progress. On Android, the library's
+ * `timeout` option covers only the connection of a download.
+ */
+const cancelOnTimeout = (
+  task: StatefulPromise<FetchBlobResponse>,
+  timeoutMs: number,
+): Promise<FetchBlobResponse> => {
+  const restartTimer = debounce(() => task.cancel(), timeoutMs);
+  restartTimer();
+  task.progress(() => restartTimer());
+  return task.finally(restartTimer.cancel);
+};
+
 export const files: FileSaver = {
   async save({ url, authorization, timeout, name, mimeType }) {
     const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
-    const reply = await BlobUtil.config({ path, timeout }).fetch('GET', url, {
+    const task = BlobUtil.config({ path }).fetch('GET', url, {
       Authorization: authorization,
     });
+    const reply = await (timeout ? cancelOnTimeout(task, timeout) : task);
     const { status } = reply.info();
     // The library writes a refusal's body to the file too.
     if (status !== 200) {
