@@ -27,6 +27,43 @@ const zones = [
   })),
 ];
 
+// The `lib` of tsconfig.json declares these, but Hermes does not implement them.
+const INTL_APIS_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+];
+
+/** Rejects code that passes the type checker and works in Chromium, but not on a phone. */
+const phoneRules = {
+  'no-restricted-properties': [
+    'error',
+    ...INTL_APIS_MISSING_IN_HERMES.map(property => ({
+      object: 'Intl',
+      property,
+      message: 'Hermes does not implement it.',
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'Property[key.name="fontWeight"][value.value!="normal"]',
+      message:
+        'Use a fontFamily from FONTS: Android does not resolve fontWeight to the Inter files.',
+    },
+    {
+      selector: 'JSXAttribute[name.name=/^on(Hover|Mouse|Pointer)/]',
+      message: 'A touch does not fire this event.',
+    },
+    {
+      selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+      message:
+        'Put browser behavior in dev/browser and pass it in through Device.',
+    },
+  ],
+};
+
 export default [
   {
     ignores: [
@@ -56,6 +93,7 @@ export default [
     files: ['App.tsx', 'index.js', '{src,core,backend}/**/*.{ts,tsx}'],
     rules: { 'import-x/no-extraneous-dependencies': 'error' },
   },
+  { files: ['App.tsx', '{src,core}/**/*.{ts,tsx}'], rules: phoneRules },
   {
     files: ['{test,bench}/**/*.js'],
     languageOptions: {
