@@ -52,6 +52,8 @@ export interface Device {
   reminders: ReminderScheduler;
   crashes: CrashReports;
   headphones: Headphones;
+  /** Renders nothing on a platform without AirPlay. */
+  AirPlayButton: ComponentType;
   Gradient: ComponentType<GradientProps>;
   HtmlView: ComponentType<HtmlViewProps>;
 }

@@ -28,6 +28,7 @@ export const createTestDevice = parts => ({
   },
   crashes: { identify: () => {}, record: () => {} },
   headphones: { onUnplugged: () => () => {} },
+  AirPlayButton: () => null,
   Gradient: ({ children }) => children,
   HtmlView: () => null,
   ...parts,

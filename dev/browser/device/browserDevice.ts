@@ -26,6 +26,7 @@ export const browserDevice: Device = {
     record: error => console.warn('Crash report:', error),
   },
   headphones: { onUnplugged: () => () => {} },
+  AirPlayButton: () => null,
   Gradient: CssGradient,
   HtmlView: FrameHtmlView,
 };
