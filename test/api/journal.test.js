@@ -7,12 +7,15 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-test.each(['trial', 'active', 'grace'])('serves a 30-page PDF on an annual plan with status %s', async status => {
-  const account = await backend.signUp({ status, plan: 'annual' });
-  const { headers, body } = await account.get('/journal');
-  expect(headers.get('content-type')).toBe('application/pdf');
-  expect(body.match(/\/Type \/Page\b/g)).toHaveLength(30);
-});
+test.each(['trial', 'active', 'grace'])(
+  'serves a 30-page PDF on an annual plan with status %s',
+  async status => {
+    const account = await backend.signUp({ status, plan: 'annual' });
+    const { headers, body } = await account.get('/journal');
+    expect(headers.get('content-type')).toBe('application/pdf');
+    expect(body.match(/\/Type \/Page\b/g)).toHaveLength(30);
+  },
+);
 
 test.each([
   ['none', null],
@@ -20,7 +23,10 @@ test.each([
   ['expired', 'annual'],
 ])('returns 403 for status %s and plan %s', async (status, plan) => {
   const account = await backend.signUp({ status, plan });
-  expect(await account.get('/journal')).toMatchObject({ status: 403, body: { error: { code: 'annual_only' } } });
+  expect(await account.get('/journal')).toMatchObject({
+    status: 403,
+    body: { error: { code: 'annual_only' } },
+  });
 });
 
 test('defaults to the account’s language', async () => {
