@@ -13,6 +13,7 @@ import {
 } from '../../../backend/src/teaching/requests';
 import { setLocalMembership } from '../../backend/localStore';
 import type { SampleItem } from '../catalog/item';
+import { loadPlaylists } from './loadPlaylists';
 import { personasOf, type Persona } from './personas';
 import { allSittings, practiceRecordsOf, TIME_ZONE } from './practiceRecords';
 
@@ -25,6 +26,7 @@ const loadAccount = async (
   const { id: userId, isTeacher } = await findOrCreateUser(db, email);
   await changeProfile(db, userId, profile);
   await setLocalMembership(context, { email, ...membership });
+  await loadPlaylists(context, userId, email);
 
   for (const { contentId } of allSittings(persona)) {
     await noteDelivery(db, userId, contentId);
