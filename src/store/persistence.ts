@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import isPlainObject from 'lodash/isPlainObject';
 import throttle from 'lodash/throttle';
 import { storage } from './storage';
 import type { AppStore, RootState } from './types';
@@ -27,6 +28,25 @@ export interface Persistence {
   discard(kinds: StoredPart['kind'][]): Promise<void>;
 }
 
+/** True if `value` has every field of `template`, with the same type. A nullish `template` matches anything. */
+const matchesShape = (value: unknown, template: unknown): boolean => {
+  if (template === null || template === undefined) {
+    return true;
+  }
+  if (Array.isArray(template)) {
+    return Array.isArray(value);
+  }
+  if (!isPlainObject(template)) {
+    return typeof value === typeof template;
+  }
+  return (
+    isPlainObject(value) &&
+    Object.entries(template).every(([key, field]) =>
+      matchesShape((value as Record<string, unknown>)[key], field),
+    )
+  );
+};
+
 export const createPersistence = (
   store: AppStore,
   userId: string,
@@ -37,9 +57,15 @@ export const createPersistence = (
 
   const read = async (part: StoredPart): Promise<void> => {
     const stored = JSON.parse((await storage.getItem(keyOf(part))) ?? 'null');
-    if (stored?.version === part.version) {
-      store.dispatch(part.restore(stored.value));
+    if (stored?.version !== part.version) {
+      return;
     }
+    // A malformed cache would crash every launch, and so block the queue.
+    const initialValue = part.select(store.getState());
+    if (part.kind === 'cache' && !matchesShape(stored.value, initialValue)) {
+      throw new Error(`Stored cache "${part.name}" has an invalid shape`);
+    }
+    store.dispatch(part.restore(stored.value));
   };
 
   const follow = (part: StoredPart): (() => void) => {
@@ -63,7 +89,7 @@ export const createPersistence = (
 
   return {
     async restore() {
-      // Each part is read alone, so that a damaged one costs no other.
+      // Parts are read independently, so a corrupt part does not affect the others.
       await Promise.all(parts.map(part => read(part).catch(onError)));
     },
     follow() {

@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
+import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
@@ -52,6 +53,13 @@ export const cardsSlice = createSlice({
   reducers: {
     cardsReceived: (state, { payload }: PayloadAction<ContentCard[]>) =>
       remember(state, payload),
+    /** Moves the cached cards among `payload` to the front once one of them is near eviction. */
+    cardsRetained(draft, { payload }: PayloadAction<string[]>) {
+      const { ids, byId } = original(draft)!;
+      if (intersection(ids.slice(MAX_CARDS / 2), payload).length > 0) {
+        draft.ids = uniq([...payload.filter(id => byId[id]), ...ids]);
+      }
+    },
     cardsRestored: (_state, { payload }: PayloadAction<CardsState>) => payload,
   },
   extraReducers: builder =>
@@ -71,5 +79,6 @@ export const cardsSlice = createSlice({
   },
 });
 
-export const { cardsReceived, cardsRestored } = cardsSlice.actions;
+export const { cardsReceived, cardsRetained, cardsRestored } =
+  cardsSlice.actions;
 export const { selectCard } = cardsSlice.selectors;

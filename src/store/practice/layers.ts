@@ -7,6 +7,7 @@ import {
   type RecordKind,
 } from '@remanso/core/model/practice';
 import { byKind } from '@remanso/core/rules/records';
+import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
@@ -40,20 +41,23 @@ export const layerOver = (under?: Layer): Layer => ({
   base: under?.cursor ?? null,
 });
 
-/** The upper layer's records replace the lower's: the backend has settled them. */
-const stack = (lower: Layer, upper: Omit<Layer, 'base'>): Layer => ({
-  records: byKind(kind => ({
-    ...lower.records[kind],
-    ...upper.records[kind],
-  })) as RecordSets,
-  days: { ...lower.days, ...upper.days },
+/** Returns `lower` itself if `upper` is empty, which keeps memoized selectors valid. */
+const mergeEntries = <T extends object>(lower: T, upper: T): T =>
+  isEmpty(upper) ? lower : { ...lower, ...upper };
+
+/** Records in `upper` replace those in `lower`: the backend has already resolved conflicts. */
+const mergeLayers = (lower: Layer, upper: Omit<Layer, 'base'>): Layer => ({
+  records: byKind(kind =>
+    mergeEntries(lower.records[kind], upper.records[kind]),
+  ) as RecordSets,
+  days: mergeEntries(lower.days, upper.days),
   sessionsFrom: upper.sessionsFrom,
   cursor: upper.cursor,
   base: lower.base,
 });
 
 export const withChanges = (layer: Layer, changes: PracticeChanges): Layer =>
-  stack(layer, {
+  mergeLayers(layer, {
     ...changes,
     records: byKind(kind =>
       keyBy(changes[kind], RECORD_KEYS[kind]),
@@ -62,7 +66,7 @@ export const withChanges = (layer: Layer, changes: PracticeChanges): Layer =>
 
 /** Sessions that have grown old are left out, which keeps the archive bounded. */
 export const foldInto = (archive: Layer, recent: Layer): Layer => {
-  const folded = stack(archive, recent);
+  const folded = mergeLayers(archive, recent);
   folded.records.sessions = pickBy(
     folded.records.sessions,
     session => session.localDate >= folded.sessionsFrom,

@@ -119,6 +119,13 @@ export const practiceSlice = createSlice({
         revision: payload.cursor,
         failure: null,
       };
+      const isUnchanged =
+        !payload.fresh &&
+        payload.cursor === state.recent.cursor &&
+        payload.sessionsFrom === state.recent.sessionsFrom;
+      if (isUnchanged) {
+        return state;
+      }
       const { archive, recent: earlier } = payload.fresh ? initialState : state;
       const recent = withChanges(earlier, payload);
       if (sizeOf(recent.records) <= MAX_RECENT_RECORDS && !payload.fresh) {

@@ -1,9 +1,13 @@
-import { RECORD_KINDS, type RecordLists } from '@remanso/core/model/practice';
+import {
+  CONTINUE_ROWS,
+  RECORD_KINDS,
+  type RecordLists,
+} from '@remanso/core/model/practice';
 import { byKind } from '@remanso/core/rules/records';
 import type { Extra } from '../../services/extra';
 import { errorCode } from '../../services/http/RequestError';
 import { PracticeService } from '../../services/practice/PracticeService';
-import { cardsReceived } from '../catalog/cardsSlice';
+import { cardsReceived, cardsRetained } from '../catalog/cardsSlice';
 import type { AppThunk, RootState } from '../types';
 import { sizeOf } from './layers';
 import {
@@ -12,19 +16,29 @@ import {
   clockCompared,
   syncFailed,
 } from './practiceSlice';
+import { selectSavedIds, selectUnfinished } from './selectors';
 
-const BATCH_LENGTH = 100;
+const BATCH_SIZE = 100;
+const MAX_RETAINED_SAVES = 200;
 const UNTRACKED = { track: false };
 
 const { pushPractice, pullPractice } = PracticeService.endpoints;
 
-/** One request, which gives the backend's time. */
-type Step = AppThunk<Promise<string>>;
+/** Sends one request and resolves to the backend's time. */
+type SyncRequest = AppThunk<Promise<string>>;
 
-const push: Step = async (dispatch, getState, { device }) => {
+/** The cards that Home and Library need offline, which browsing must not evict. */
+const selectRetainedCardIds = (state: RootState): string[] => [
+  ...CONTINUE_ROWS.flatMap(row => selectUnfinished(state, row)).map(
+    progress => progress.contentId,
+  ),
+  ...selectSavedIds(state).slice(0, MAX_RETAINED_SAVES),
+];
+
+const pushBatch: SyncRequest = async (dispatch, getState, { device }) => {
   const { queue } = getState().practice;
   const batch = byKind(kind =>
-    Object.values(queue[kind]).slice(0, BATCH_LENGTH),
+    Object.values(queue[kind]).slice(0, BATCH_SIZE),
   ) as RecordLists;
   const reply = await dispatch(
     pushPractice.initiate(batch, UNTRACKED),
@@ -41,60 +55,72 @@ const push: Step = async (dispatch, getState, { device }) => {
   return reply.now;
 };
 
-const pull: Step = async (dispatch, getState) => {
+const pullChanges: SyncRequest = async (dispatch, getState) => {
   const { cursor } = getState().practice.recent;
   const changes = await dispatch(
     pullPractice.initiate(cursor, UNTRACKED),
   ).unwrap();
   dispatch(cardsReceived(changes.cards));
   dispatch(changesPulled(changes));
+  dispatch(cardsRetained(selectRetainedCardIds(getState())));
   return changes.now;
 };
 
-const nextStep = ({ practice }: RootState): Step | undefined => {
+const getNextRequest = ({ practice }: RootState): SyncRequest | undefined => {
   if (sizeOf(practice.queue) > 0) {
-    return push;
+    return pushBatch;
   }
-  return practice.behind ? pull : undefined;
+  return practice.behind ? pullChanges : undefined;
 };
 
-/** One account's requests go one at a time, so that no reply overtakes another. */
-const running = new WeakMap<Extra, Promise<boolean>>();
+/** Reports the first of a run of equal failures. Being offline is expected, so it is not reported. */
+const handleFailure =
+  (error: unknown): AppThunk =>
+  (dispatch, getState, { device }) => {
+    const code = errorCode(error) ?? 'unavailable';
+    if (code !== 'offline' && code !== getState().practice.failure?.code) {
+      device.crashes.record(
+        error instanceof Error ? error : new Error(`Sync failed: ${code}`),
+      );
+    }
+    dispatch(syncFailed({ code }));
+  };
 
-const takeSteps: AppThunk<Promise<boolean>> = async (
+/** At most one sync per account, so that responses apply in request order. */
+const activeSyncs = new WeakMap<Extra, Promise<boolean>>();
+
+const runSync: AppThunk<Promise<boolean>> = async (
   dispatch,
   getState,
   extra,
 ) => {
-  const { clock, crashes } = extra.device;
+  const { clock } = extra.device;
   try {
-    for (let step = nextStep(getState()); step; step = nextStep(getState())) {
+    let request = getNextRequest(getState());
+    while (request) {
       const sentAt = clock.now();
-      const backendTime = Date.parse(await dispatch(step));
+      const backendTime = Date.parse(await dispatch(request));
       dispatch(clockCompared({ sentAt, backendTime, answeredAt: clock.now() }));
+      request = getNextRequest(getState());
     }
     return true;
   } catch (error) {
-    const code = errorCode(error) ?? 'unavailable';
-    if (code !== 'offline' && code !== getState().practice.failure?.code) {
-      crashes.record(new Error(`Sync failed: ${code}`));
-    }
-    dispatch(syncFailed({ code }));
+    dispatch(handleFailure(error));
     return false;
   } finally {
-    running.delete(extra);
+    activeSyncs.delete(extra);
   }
 };
 
-/** Sends the queue, then fetches what is new. Resolves to whether it got through. */
+/** Pushes the queue, then pulls remote changes. Resolves to false if a request failed. */
 export const flushPractice =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState, extra) => {
-    if (!running.has(extra) && nextStep(getState())) {
-      // It starts a moment later, so that its own dispatches find it running.
-      running.set(
+    if (!activeSyncs.has(extra) && getNextRequest(getState())) {
+      // Deferred by a microtask, so that the sync is registered before its first dispatch.
+      activeSyncs.set(
         extra,
-        Promise.resolve().then(() => dispatch(takeSteps)),
+        Promise.resolve().then(() => dispatch(runSync)),
       );
     }
-    return running.get(extra) ?? true;
+    return activeSyncs.get(extra) ?? true;
   };
