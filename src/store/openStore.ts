@@ -6,6 +6,7 @@ import { createHttp } from '../services/http/createHttp';
 import { EFFECTS } from './effects';
 import { createPersistence } from './persistence';
 import { rootReducer } from './rootReducer';
+import { storage } from './storage';
 import { STORED_PARTS } from './storedParts';
 import type { AppStore } from './types';
 
@@ -57,6 +58,7 @@ export const openAccountStore = async (
   const store = createStore(extra);
   const persistence = createPersistence(
     store,
+    storage,
     userId,
     STORED_PARTS,
     crashes.record,

@@ -1,7 +1,7 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import isPlainObject from 'lodash/isPlainObject';
 import throttle from 'lodash/throttle';
-import { storage } from './storage';
 import type { AppStore, RootState } from './types';
 import { watch } from './watch';
 
@@ -49,6 +49,7 @@ const matchesShape = (value: unknown, template: unknown): boolean => {
 
 export const createPersistence = (
   store: AppStore,
+  storage: AsyncStorage,
   userId: string,
   parts: StoredPart[],
   onError: (error: Error) => void,

@@ -36,7 +36,7 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-const at = (card, positionSec, session) =>
+const recordPosition = (card, positionSec, session) =>
   recordProgress({
     card,
     positionSec,
@@ -45,13 +45,13 @@ const at = (card, positionSec, session) =>
     session,
   });
 
-test('a phone that returns with an older place resumes where the other left off', async () => {
+test('a phone that returns with an older position resumes where the other left off', async () => {
   const member = await backend.signUp();
   const a = openPhone(member, { skewMs: -60 * MINUTE });
   const b = openPhone(member, { skewMs: -30 * MINUTE });
 
-  a.dispatch(at(cards[0], 300));
-  b.dispatch(at(cards[0], 900));
+  a.dispatch(recordPosition(cards[0], 300));
+  b.dispatch(recordPosition(cards[0], 900));
   await b.sync();
   await a.sync();
   await b.sync();
@@ -79,7 +79,7 @@ test('a phone whose clock is a day slow still wins with a later save', async () 
     ],
   });
 
-  slow.dispatch(at(cards[0], 200));
+  slow.dispatch(recordPosition(cards[0], 200));
   await slow.sync();
   await right.sync();
 
@@ -89,10 +89,10 @@ test('a phone whose clock is a day slow still wins with a later save', async () 
 test('a completion made offline survives a replay, and is acknowledged once', async () => {
   const member = await backend.signUp();
   const phone = openPhone(member);
-  phone.dispatch(at(cards[0], 990));
-  phone.dispatch(at(cards[0], 20));
+  phone.dispatch(recordPosition(cards[0], 990));
+  phone.dispatch(recordPosition(cards[0], 20));
   await phone.sync();
-  phone.dispatch(at(cards[0], 1000));
+  phone.dispatch(recordPosition(cards[0], 1000));
   await phone.sync();
 
   const { body } = await member.get('/practice');
@@ -105,7 +105,7 @@ test('a refused record is reported and dropped, and a long queue goes in batches
   const phone = openPhone(member);
   phone.dispatch(toggleSaved({ id: 'never-published' }));
   for (let count = 0; count < 250; count++) {
-    phone.dispatch(at(cards[0], 60, sessionOf('flow')));
+    phone.dispatch(recordPosition(cards[0], 60, sessionOf('flow')));
   }
 
   expect(await phone.sync()).toBe(true);
@@ -115,6 +115,37 @@ test('a refused record is reported and dropped, and a long queue goes in batches
   expect(phone.select(selectSavedIds)).toEqual([]);
   expect(phone.reports).toEqual([expect.stringContaining('never-published')]);
   expect((await member.get('/practice')).body.sessions).toHaveLength(250);
+});
+
+test.each(['requestLost', 'replyLost', 'serverError', 'captivePortal'])(
+  'a record stays queued after %s, and syncs later',
+  async fault => {
+    const member = await backend.signUp();
+    const phone = openPhone(member);
+    phone.dispatch(toggleSaved(cards[0]));
+
+    expect(await phone.sync(fault)).toBe(false);
+    expect(await phone.sync()).toBe(true);
+
+    expect((await member.get('/practice')).body.saves).toMatchObject([
+      { contentId: 'flow', saved: true },
+    ]);
+  },
+);
+
+test('repeated server errors produce one crash report', async () => {
+  const phone = openPhone(await backend.signUp());
+  await phone.sync('serverError');
+  await phone.sync('serverError');
+
+  expect(phone.reports).toEqual(['Sync failed: internal']);
+});
+
+test('being offline produces no crash report', async () => {
+  const phone = openPhone(await backend.signUp());
+  await phone.sync('requestLost');
+
+  expect(phone.reports).toEqual([]);
 });
 
 test('a late sync repairs an old streak, and a deletion breaks it again', async () => {
@@ -150,7 +181,7 @@ test('a late sync repairs an old streak, and a deletion breaks it again', async 
 const steps = fc.array(
   fc.record({
     phone: fc.nat(1),
-    deed: fc.constantFrom(
+    action: fc.constantFrom(
       'play',
       'play',
       'play',
@@ -161,13 +192,14 @@ const steps = fc.array(
       'goal',
       'repeat',
     ),
-    pick: fc.nat(1000),
+    operand: fc.nat(1000),
     network: fc.constantFrom(
       'none',
       'good',
       'slow',
       'requestLost',
       'replyLost',
+      'serverError',
     ),
   }),
   { minLength: 5, maxLength: 25, size: 'max' },
@@ -179,55 +211,57 @@ test('two phones end the same, with every second counted once, whatever the netw
     fc.asyncProperty(steps, fc.tuple(skew, skew), async (script, skews) => {
       const member = await backend.signUp();
       const phones = skews.map(skewMs => openPhone(member, { skewMs }));
-      const played = {};
+      const expectedSeconds = {};
       const deleted = new Set();
 
-      const deeds = {
-        play(phone, pick) {
-          phone.sitting ??= {
+      const actions = {
+        play(phone, operand) {
+          phone.activeSession ??= {
             id: randomUUID(),
-            card: cards[pick % 3],
+            card: cards[operand % 3],
             startedAt: new Date(phone.now()).toISOString(),
           };
-          const { card, ...sitting } = phone.sitting;
-          played[sitting.id] = (played[sitting.id] ?? 60) + pick;
+          const { card, ...session } = phone.activeSession;
+          expectedSeconds[session.id] =
+            (expectedSeconds[session.id] ?? 60) + operand;
           phone.dispatch(
-            at(
+            recordPosition(
               card,
-              pick,
+              operand,
               sessionOf(card.id, {
-                ...sitting,
-                secondsPlayed: played[sitting.id],
+                ...session,
+                secondsPlayed: expectedSeconds[session.id],
               }),
             ),
           );
         },
-        leave: phone => delete phone.sitting,
-        save: (phone, pick) => phone.dispatch(toggleSaved(cards[pick % 3])),
-        remove: (phone, pick) =>
-          phone.dispatch(removeFromContinue(IDS[pick % 3])),
-        delete(phone, pick) {
+        leave: phone => delete phone.activeSession,
+        save: (phone, operand) =>
+          phone.dispatch(toggleSaved(cards[operand % 3])),
+        remove: (phone, operand) =>
+          phone.dispatch(removeFromContinue(IDS[operand % 3])),
+        delete(phone, operand) {
           const sessions = phone.select(selectSessions);
-          const session = sessions[pick % sessions.length];
+          const session = sessions[operand % sessions.length];
           if (session) {
             deleted.add(session.id);
             phone.dispatch(deleteSession(session));
           }
         },
-        goal: (phone, pick) =>
+        goal: (phone, operand) =>
           phone.dispatch(
             setGoal({
               metric: 'sessions',
-              target: 1 + (pick % 14),
-              weekStartsOn: pick % 2 ? 'mon' : 'sun',
+              target: 1 + (operand % 14),
+              weekStartsOn: operand % 2 ? 'mon' : 'sun',
             }),
           ),
-        repeat: ({ batches }, pick) =>
-          member.post('/practice/sync', batches[pick % batches.length]),
+        repeat: ({ batches }, operand) =>
+          member.post('/practice/sync', batches[operand % batches.length]),
       };
 
-      for (const { phone, deed, pick, network } of script) {
-        await deeds[deed](phones[phone], pick);
+      for (const { phone, action, operand, network } of script) {
+        await actions[action](phones[phone], operand);
         if (network === 'slow') {
           phones[phone].sync();
           await Promise.resolve();
@@ -250,10 +284,10 @@ test('two phones end the same, with every second counted once, whatever the netw
             .map(session => [session.id, session.secondsPlayed]),
         ),
       }));
-      deleted.forEach(id => delete played[id]);
+      deleted.forEach(id => delete expectedSeconds[id]);
       expect(a).toEqual(b);
       expect(a.queue).toEqual(NO_RECORDS);
-      expect(a.seconds).toEqual(played);
+      expect(a.seconds).toEqual(expectedSeconds);
     }),
     { seed: 20270107, numRuns: 25 },
   ));

@@ -1,46 +1,55 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { api } from '../../src/services/api';
+import { AxiosError } from 'axios';
 import { flushPractice } from '../../src/store/practice/actions';
 import { pullWanted } from '../../src/store/practice/practiceSlice';
-import { rootReducer } from '../../src/store/rootReducer';
+import { createTestStore } from './store';
 
-/** The app's store for one account, with a clock of its own and a network that fails on request. */
+const SERVER_ERROR = Object.assign(new AxiosError('Internal Server Error'), {
+  response: { status: 500, data: { error: { code: 'internal' } } },
+});
+
+/** The app's store for `member`, with a clock offset by `skewMs` and injectable network faults. */
 export const openPhone = (member, { skewMs = 0 } = {}) => {
   const now = () => Date.now() + skewMs;
   const batches = [];
   const reports = [];
-  let fault;
+  let activeFault;
 
-  const request = async ({ url, data, params }) => {
-    const mishap = fault;
+  const sendRequest = ({ url, data, params }) => {
     if (data) {
-      batches.push(data);
+      return member.post(url, data);
     }
-    if (mishap !== 'requestLost') {
-      const { body } = await (data
-        ? member.post(url, data)
-        : member.get(
-            params.cursor === null ? url : `${url}?cursor=${params.cursor}`,
-          ));
-      if (mishap !== 'replyLost') {
-        return { data: body };
-      }
-    }
-    throw new Error(mishap);
+    return member.get(
+      params.cursor === null ? url : `${url}?cursor=${params.cursor}`,
+    );
   };
 
-  const device = {
-    clock: { now },
-    crashes: { record: error => reports.push(error.message) },
+  const request = async config => {
+    const fault = activeFault;
+    if (config.data) {
+      batches.push(config.data);
+    }
+    if (fault === 'requestLost') {
+      throw new Error(fault);
+    }
+    if (fault === 'serverError') {
+      throw SERVER_ERROR;
+    }
+    if (fault === 'captivePortal') {
+      return { data: '<html>Log in to use this network</html>' };
+    }
+    const { body } = await sendRequest(config);
+    if (fault === 'replyLost') {
+      throw new Error(fault);
+    }
+    return { data: body };
   };
-  const { dispatch, getState } = configureStore({
-    reducer: rootReducer,
-    middleware: defaults =>
-      defaults({
-        thunk: { extraArgument: { device, http: { request } } },
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(api.middleware),
+
+  const { dispatch, getState } = createTestStore({
+    device: {
+      clock: { now },
+      crashes: { record: error => reports.push(error.message) },
+    },
+    http: { request },
   });
 
   return {
@@ -49,9 +58,9 @@ export const openPhone = (member, { skewMs = 0 } = {}) => {
     reports,
     dispatch,
     select: (selector, ...args) => selector(getState(), ...args),
-    /** `network` may be `requestLost` or `replyLost`. */
-    sync(network) {
-      fault = network;
+    /** `fault` may be `requestLost`, `replyLost`, `serverError` or `captivePortal`. */
+    sync(fault) {
+      activeFault = fault;
       dispatch(pullWanted());
       return dispatch(flushPractice());
     },

@@ -1,0 +1,132 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage/jest';
+import range from 'lodash/range';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { CatalogService } from '../../src/services/catalog/CatalogService';
+import {
+  cardsReceived,
+  cardsRetained,
+  selectCard,
+} from '../../src/store/catalog/cardsSlice';
+import { createPersistence } from '../../src/store/persistence';
+import { recordsQueued } from '../../src/store/practice/practiceSlice';
+import { selectSavedIds } from '../../src/store/practice/selectors';
+import { STORED_PARTS } from '../../src/store/storedParts';
+import { createTestStore } from '../support/store';
+
+const USER_ID = 'member';
+const SAVE = {
+  contentId: 'flow',
+  saved: true,
+  updatedAt: '2027-01-07T09:00:00.000Z',
+};
+
+const storage = createAsyncStorage('in-memory');
+
+/** Simulates a launch: a new store, restored from storage, that persists its changes. */
+const launchStore = async () => {
+  const store = createTestStore();
+  const onError = vi.fn();
+  const persistence = createPersistence(
+    store,
+    storage,
+    USER_ID,
+    STORED_PARTS,
+    onError,
+  );
+  await persistence.restore();
+  persistence.follow();
+  return { store, persistence, onError };
+};
+
+const receiveCards = ids => cardsReceived(ids.map(id => ({ id: String(id) })));
+
+afterEach(async () => {
+  vi.useRealTimers();
+  await storage.clear();
+});
+
+describe('the queue', () => {
+  test.each([
+    ['invalid JSON', '{"version":1,"val'],
+    ['null', '{"version":1,"value":null}'],
+    ['missing fields', '{"version":1,"value":{"records":{}}}'],
+  ])('is restored when a cache holds %s', async (_description, json) => {
+    (await launchStore()).store.dispatch(recordsQueued({ saves: [SAVE] }));
+    await storage.setItem(`${USER_ID}/practice/archive`, json);
+
+    const { store, onError } = await launchStore();
+
+    expect(selectSavedIds(store.getState())).toEqual(['flow']);
+    expect(onError).toHaveBeenCalledOnce();
+  });
+
+  test('survives discarding the caches', async () => {
+    const firstLaunch = await launchStore();
+    firstLaunch.store.dispatch(recordsQueued({ saves: [SAVE] }));
+    await firstLaunch.persistence.discard(['cache']);
+
+    const { store } = await launchStore();
+
+    expect(selectSavedIds(store.getState())).toEqual(['flow']);
+  });
+});
+
+describe('the cache', () => {
+  test('ignores an entry of another version', async () => {
+    const value = { ids: ['flow'], byId: { flow: { id: 'flow' } } };
+    await storage.setItem(
+      `${USER_ID}/cards`,
+      JSON.stringify({ version: 0, value }),
+    );
+
+    const { store } = await launchStore();
+
+    expect(selectCard(store.getState(), 'flow')).toBeUndefined();
+  });
+
+  test('stores only the newest megabyte of responses', async () => {
+    vi.useFakeTimers();
+    const firstLaunch = await launchStore();
+    for (const index of range(30)) {
+      const value = {
+        id: `item-${index}`,
+        lessons: [],
+        bodyHtml: 'x'.repeat(100_000),
+      };
+      firstLaunch.store.dispatch(
+        CatalogService.util.upsertQueryEntries([
+          { endpointName: 'item', arg: value.id, value },
+        ]),
+      );
+      await vi.advanceTimersByTimeAsync(5000);
+    }
+
+    const { store } = await launchStore();
+
+    const cachedIds = CatalogService.util.selectCachedArgsForQuery(
+      store.getState(),
+      'item',
+    );
+    expect(cachedIds.sort()).toEqual(
+      range(21, 30).map(index => `item-${index}`),
+    );
+  });
+
+  test('evicts the oldest cards beyond 800', () => {
+    const store = createTestStore();
+    store.dispatch(receiveCards(['oldest']));
+    store.dispatch(receiveCards(range(800)));
+
+    expect(store.getState().cards.ids).toEqual(range(800).map(String));
+  });
+
+  test('does not evict a retained card', () => {
+    const store = createTestStore();
+    store.dispatch(receiveCards(['saved']));
+    store.dispatch(receiveCards(range(500)));
+    store.dispatch(cardsRetained(['saved']));
+    store.dispatch(receiveCards(range(500, 1000)));
+
+    expect(selectCard(store.getState(), 'saved')).toEqual({ id: 'saved' });
+  });
+});
