@@ -1,9 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { format } from 'date-fns/format';
 import { es } from 'date-fns/locale/es';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, test } from 'vitest';
 import { dayOrderOf, readDate } from '../../backend/office/sheet/dates';
 import { readSheet } from '../../backend/office/sheet/readSheet';
@@ -56,6 +57,10 @@ describe('a sheet reads the same', () => {
     [
       'with semicolons and decimal commas',
       replaceDelimiter(';').replace('1.5', '1,5'),
+    ],
+    [
+      'with a number in scientific notation',
+      CLEAN_CSV.replace('1.5', '1.5E+00'),
     ],
     ['with tabs', replaceDelimiter('\t')],
     [
@@ -122,6 +127,31 @@ test('an unquoted comma is a fault, not a shortened title', async () => {
     'id,type,title_en\na,article,Rest, deeply',
   );
   expect(faults[0].message).toContain('more cells than the header');
+});
+
+test.each(['#N/A', '#REF!', '#¿NOMBRE?'])(
+  'the formula error %s in a CSV cell is a fault',
+  async cell => {
+    const { faults } = await readCsvContent(
+      CLEAN_CSV.replace('Lucía Ferrer', cell),
+    );
+    expect(faults).toMatchObject([
+      { field: 'teacher', message: expect.stringContaining('formula error') },
+    ]);
+  },
+);
+
+test('a workbook with an error cell is rejected with the cell reference', async () => {
+  const WORKSHEET = 'xl/worksheets/sheet2.xml';
+  const entries = unzipSync(await readFile(fixturePath('library.xlsx')));
+  const xml = strFromU8(entries[WORKSHEET]).replace(
+    /<c r="D4".*?<\/c>/,
+    '<c r="D4" t="e"><v>#REF!</v></c>',
+  );
+  const path = join(tempDirectory, 'error.xlsx');
+  await writeFile(path, zipSync({ ...entries, [WORKSHEET]: strToU8(xml) }));
+
+  await expect(readSheet(path)).rejects.toThrow(/formula errors.* D4/);
 });
 
 describe('dates', () => {

@@ -29,7 +29,7 @@ export const readDecimal = (cell: string): number => {
       `“${cell}” may have decimals or thousands: write it like 1.5 or 1500`,
     );
   }
-  if (!/^(\d+|\d*[.,]\d+)$/.test(cell)) {
+  if (!/^(\d+|\d*[.,]\d+)(e[+-]?\d{1,2})?$/i.test(cell)) {
     throw new Error(`“${cell}” is not a number such as 1.5`);
   }
   return Number(cell.replace(',', '.'));

@@ -1,9 +1,11 @@
 import { stat } from 'node:fs/promises';
 import { MAX_PUBLICATION_MB } from '@remanso/core/validation/publishingRequests';
+import { truncate } from 'lodash-es';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { readUtf8 } from '../../src/publishing/utf8';
 import { cleanCell } from './cells';
+import { findErrorCells } from './formulaErrors';
 import { hasHeader, HEADER_DEPTH } from './header';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -50,6 +52,12 @@ const readXlsx = async (path: string): Promise<string[][]> => {
       'The workbook cannot be opened. Save it again as xlsx, without a password.',
     );
   });
+  const errorCells = await findErrorCells(path);
+  if (errorCells.length) {
+    throw new Error(
+      `The workbook has formula errors, such as #REF!, in ${truncate(errorCells.join(', '), { length: 200 })}. Correct or clear those cells, on whichever tab they are.`,
+    );
+  }
   const [tab, another] = workbook
     .map(({ sheet, data }) => ({
       name: sheet,

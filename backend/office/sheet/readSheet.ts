@@ -3,6 +3,7 @@ import type { ItemChange } from '@remanso/core/validation/publishing';
 import { MAX_ITEMS } from '@remanso/core/validation/publishingRequests';
 import { READERS } from './columns';
 import { dayOrderOf } from './dates';
+import { isFormulaError } from './formulaErrors';
 import { readGrid } from './grid';
 import { readHeader } from './header';
 
@@ -33,20 +34,28 @@ export const readSheet = async (path: string): Promise<Sheet> => {
 
   const faults: Fault[] = [];
   const items = rows.map(({ cells }, index) => {
-    const complain = (field: string, message: string): number =>
+    const reportFault = (field: string, message: string): number =>
       faults.push({ section: 'items', index, field, message });
     if (cells.slice(width).some(Boolean)) {
-      complain(
+      reportFault(
         String(cells.length),
         'the row has more cells than the header: put a cell that holds commas in quotation marks',
       );
     }
     const item: Record<string, unknown> = {};
-    for (const [column, place] of places) {
+    for (const [column, columnIndex] of places) {
+      const cell = cells[columnIndex] ?? '';
+      if (isFormulaError(cell)) {
+        reportFault(
+          column,
+          `“${cell}” is a formula error: correct or clear the cell`,
+        );
+        continue;
+      }
       try {
-        item[column] = READERS[column](cells[place] ?? '', dayOrder);
+        item[column] = READERS[column](cell, dayOrder);
       } catch (error) {
-        complain(column, (error as Error).message);
+        reportFault(column, (error as Error).message);
       }
     }
     return item as ItemChange;
