@@ -20,6 +20,22 @@ test('schedule hides an item until the given date', async () => {
   expect((await member.get('/content/later')).status).toBe(404);
 });
 
+test.each([
+  ['withdraw sunrize', 'No item has the id sunrize.'],
+  ['trainings withdraw yan', 'No training has the id yan.'],
+  ['trainings credit yan ana@remanso.test', 'No training has the id yan.'],
+  [
+    'trainings save yan --title-en Yan --currency EUR',
+    'needs --price-full, --price-teacher, --checkout-url.',
+  ],
+  ['rename-certificate ABC Ana', 'No certificate has the serial ABC.'],
+])(
+  '“%s” fails with a message that names the cause',
+  async (commandLine, message) => {
+    await expect(runOffice(commandLine)).rejects.toThrow(message);
+  },
+);
+
 describe('terms', () => {
   beforeAll(async () => {
     await runOffice(

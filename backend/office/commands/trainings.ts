@@ -2,12 +2,21 @@ import type { Training } from '@remanso/core/model/teaching';
 import type { TrainingFields } from '@remanso/core/validation/teaching';
 import type { Command } from 'commander';
 import { formatISO } from 'date-fns/formatISO';
+import { kebabCase } from 'lodash-es';
 import { callEditorApi, fetchList, pathTo } from '../editorApi';
 import { printLines } from '../report';
 import { readDecimal, readList } from '../sheet/cells';
 import { readCeuCategory } from '../sheet/choices';
 import { readDate } from '../sheet/dates';
 import { confirm, printRecords } from './shared';
+
+const REQUIRED_FIELDS = [
+  'titleEn',
+  'priceFull',
+  'priceTeacher',
+  'currency',
+  'checkoutUrl',
+];
 
 const readLocalDate = (text: string): string =>
   formatISO(readDate(text), { representation: 'date' });
@@ -33,11 +42,16 @@ const saveTraining = async (
 ): Promise<void> => {
   const trainings = await fetchList<Training>('trainings');
   const stored = trainings.find(training => training.id === id);
-  const storedFields = stored ? toRequestBody(stored) : {};
-  await callEditorApi('put', pathTo('trainings', id), {
-    ...storedFields,
-    ...changes,
-  });
+  const body = stored ? { ...toRequestBody(stored), ...changes } : changes;
+  const missingOptions = REQUIRED_FIELDS.filter(field => !(field in body)).map(
+    field => `--${kebabCase(field)}`,
+  );
+  if (missingOptions.length) {
+    throw new Error(
+      `${id} is a new training, and needs ${missingOptions.join(', ')}.`,
+    );
+  }
+  await callEditorApi('put', pathTo('trainings', id), body);
   printLines([`Saved ${id}.`]);
 };
 

@@ -54,7 +54,7 @@ export const correctCertificateName = async (
     .where(eq(certificates.serial, printedSerial(serial)))
     .returning();
   if (!row) {
-    throw new Refusal('not_found');
+    throw new Refusal('not_found', `No certificate has the serial ${serial}.`);
   }
   return toCertificate(source, row);
 };

@@ -49,7 +49,7 @@ export const creditTraining = async (
     .from(trainings)
     .where(eq(trainings.id, trainingId));
   if (!training) {
-    throw new Refusal('not_found');
+    throw new Refusal('not_found', `No training has the id ${trainingId}.`);
   }
   if (!hours && !training.ceuHours) {
     throw new Refusal(

@@ -65,6 +65,6 @@ export const withdrawTraining = async (
     .set({ withdrawn: true })
     .where(eq(trainings.id, id));
   if (!rowCount) {
-    throw new Refusal('not_found');
+    throw new Refusal('not_found', `No training has the id ${id}.`);
   }
 };

@@ -20,7 +20,7 @@ const obstacle = (
     return undefined;
   }
   if (lesson.withdrawn) {
-    return ['withdrawn', 'cannot be withdrawn while the course is not'];
+    return ['withdrawn', 'cannot be withdrawn while the course lists it'];
   }
   return lesson.publishedAt > now && lesson.publishedAt > course.publishedAt
     ? ['publishedAt', 'cannot be published later than the course']
