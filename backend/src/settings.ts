@@ -31,7 +31,7 @@ const secret = (): StringSchema<string> =>
 const wholeNumber = (max: number): NumberSchema =>
   number().typeError('${path} must be a number').integer().min(0).max(max);
 
-const settingsSchema = object({
+export const settingsSchema = object({
   DATABASE_URL: required(),
   HOST: string(),
   PORT: wholeNumber(65535).default(4000),
