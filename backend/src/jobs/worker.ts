@@ -1,25 +1,41 @@
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, run, type Runner, type Task } from 'graphile-worker';
+import { mapValues } from 'lodash-es';
 import { ACCOUNT_CRON, accountTasks } from '../account/tasks';
 import type { Context } from '../context';
 import { MEMBERSHIP_CRON, createMembershipTasks } from '../membership/tasks';
 import { teachingTasks } from '../teaching/tasks';
+
+/** The queue stores a failed job's error message, and SMTP and query errors quote personal data. */
+const redactErrors =
+  (task: Task): Task =>
+  async (payload, helpers) => {
+    try {
+      await task(payload, helpers);
+    } catch (cause) {
+      throw new Error('Task failed; see "job failed" in the log', { cause });
+    }
+  };
 
 export const startWorker = (context: Context): Promise<Runner> =>
   run({
     pgPool: context.pool,
     concurrency: 2,
     noHandleSignals: true,
-    taskList: {
-      ...accountTasks(context),
-      ...createMembershipTasks(context),
-      ...teachingTasks(context),
-    },
+    taskList: mapValues(
+      {
+        ...accountTasks(context),
+        ...createMembershipTasks(context),
+        ...teachingTasks(context),
+      },
+      task => task && redactErrors(task),
+    ),
     crontab: [...ACCOUNT_CRON, ...MEMBERSHIP_CRON].join('\n'),
     // The worker's own messages quote the error, and so may quote personal data.
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
       if (level === 'error') {
+        const error = meta?.error as Error | undefined;
         context.log.error(
-          { err: meta?.error, task: taskIdentifier },
+          { err: error?.cause ?? error, task: taskIdentifier },
           'job failed',
         );
       }
