@@ -25,7 +25,7 @@ export const signInSettings = object({
   APPLE_SIGN_IN_TEAM_ID: forApple(),
   APPLE_SIGN_IN_KEY_ID: forApple(),
   APPLE_SIGN_IN_KEY: forApple()
-    .transform((pem: string) => pem.replaceAll('\\n', '\n'))
+    .transform((pem: string) => pem.replaceAll('\\n', '\n').trim())
     .test(
       'private-key',
       '${path} must be the contents of the .p8 file, in PEM format',
