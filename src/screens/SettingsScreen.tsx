@@ -3,6 +3,7 @@ import { AccountRows } from '../components/account/AccountRows';
 import { ProfileRow } from '../components/account/ProfileRow';
 import { LEVEL_ICONS } from '../components/catalog/icons';
 import { Card, ListRow, Page, Section, TopBar } from '../components/common';
+import { LegalLinks } from '../components/membership/LegalLinks';
 import { MembershipSettings } from '../components/membership/MembershipSettings';
 import { NotificationsSection } from '../components/reminders/NotificationsSection';
 import { useAccount } from '../hooks/useAccount';
@@ -68,6 +69,7 @@ export const SettingsScreen: FC<ScreenProps<'Settings'>> = ({ navigation }) => {
       <Section title={t('account.settings.account')}>
         <AccountRows />
       </Section>
+      <LegalLinks />
     </Page>
   );
 };

@@ -3,6 +3,7 @@ import type { PendingLink } from '@remanso/core/model/signIn';
 import { useState, type FC } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, Page, TopBar } from '../components/common';
+import { LegalLinks } from '../components/membership/LegalLinks';
 import { BrandMark } from '../components/signIn/BrandMark';
 import { CodeForm } from '../components/signIn/CodeForm';
 import { EmailForm } from '../components/signIn/EmailForm';
@@ -85,6 +86,7 @@ export const SignInScreen: FC<ScreenProps<'Auth'>> = ({
           {!ticket && <SocialButtons onProofNeeded={setDraft} />}
         </SignInCard>
       )}
+      {!sent && <LegalLinks />}
     </Page>
   );
 };

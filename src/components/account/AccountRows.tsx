@@ -4,6 +4,7 @@ import { useSaveFile } from '../../hooks/useSaveFile';
 import { useWords } from '../../hooks/useWords';
 import { useSignInMethodsQuery } from '../../services/account/SignInService';
 import { Card, ListRow } from '../common';
+import { RowAccessory } from '../membership/RowAccessory';
 import { TeacherStatusRow } from '../teaching/TeacherStatusRow';
 import { DeletionRow } from './DeletionRow';
 import { PhoneRow } from './PhoneRow';
@@ -33,6 +34,7 @@ export const AccountRows: FC = () => {
             ? 'account.settings.downloading'
             : 'account.settings.downloadLine',
         )}
+        trailing={<RowAccessory icon="chevron-right" isBusy={saving} />}
         disabled={saving}
         onPress={() => save(DATA_FILE)}
       />

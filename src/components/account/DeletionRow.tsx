@@ -2,12 +2,19 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { DELETION_WORD, deletionSchema } from '@remanso/core/validation/signIn';
 import { useState, type FC } from 'react';
 import { useForm } from 'react-hook-form';
+import { useAccount, useIsMember } from '../../hooks/useAccount';
+import { useDevice } from '../../hooks/useDevice';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useWords } from '../../hooks/useWords';
 import { useDeleteAccountMutation } from '../../services/account/AccountService';
 import { AppText, Button, FormField, ListRow, Note, Sheet } from '../common';
 
 export const DeletionRow: FC = () => {
   const { t, explain } = useWords();
+  const { billing } = useDevice();
+  const openLink = useOpenLink();
+  const { store } = useAccount().entitlement;
+  const canManageSubscription = useIsMember() && store === billing.storeName;
   const [open, setOpen] = useState(false);
   const [deleteAccount, deleting] = useDeleteAccountMutation();
   const form = useForm({
@@ -50,6 +57,14 @@ export const DeletionRow: FC = () => {
       >
         <AppText tone="muted">{t('account.deletion.warning')}</AppText>
         <Note icon="credit-card-outline" text={t('account.deletion.store')} />
+        {canManageSubscription && (
+          <Button
+            kind="outline"
+            icon="open-in-new"
+            label={t('membership.manage.title')}
+            onPress={() => openLink(billing.manageUrl)}
+          />
+        )}
         <FormField
           control={form.control}
           name="word"

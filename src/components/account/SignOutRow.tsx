@@ -1,14 +1,12 @@
 import { useState, type FC } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { signOut } from '../../store/account/signOut';
-import { useColors } from '../../theme';
 import { ListRow } from '../common';
+import { RowAccessory } from '../membership/RowAccessory';
 
 export const SignOutRow: FC = () => {
   const { t } = useWords();
-  const colors = useColors();
   const dispatch = useAppDispatch();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -22,9 +20,7 @@ export const SignOutRow: FC = () => {
       icon="logout"
       title={t('account.settings.signOut')}
       disabled={isSigningOut}
-      trailing={
-        isSigningOut && <ActivityIndicator aria-hidden color={colors.brand} />
-      }
+      trailing={<RowAccessory icon="chevron-right" isBusy={isSigningOut} />}
       onPress={handlePress}
     />
   );

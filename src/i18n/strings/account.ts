@@ -99,10 +99,7 @@ const en = {
   settings: {
     title: 'Settings',
     profile: 'Profile',
-    membership: 'Membership',
     practice: 'Your practice',
-    notifications: 'Notifications',
-    teaching: 'Teaching',
     account: 'Account',
     avoided: 'Poses to avoid',
     noneChosen: 'None chosen',
@@ -253,10 +250,7 @@ const es: typeof en = {
   settings: {
     title: 'Ajustes',
     profile: 'Perfil',
-    membership: 'Membresía',
     practice: 'Tu práctica',
-    notifications: 'Notificaciones',
-    teaching: 'Docencia',
     account: 'Cuenta',
     avoided: 'Posturas que evitar',
     noneChosen: 'Sin elegir',
