@@ -3,6 +3,12 @@ import { createEmailAddress, signInWithEmail } from '../support/auth.js';
 import { expect, nobody, openAs, signUp, test } from '../support/browser.js';
 import { codeSentTo } from '../support/codes.js';
 import {
+  closePlayer,
+  controlPlayback,
+  playFor,
+  waitForPlayback,
+} from '../support/playback.js';
+import {
   finishOnboarding,
   pressButton,
   signInByCode,
@@ -128,4 +134,34 @@ test('a revoked session returns to Welcome with an explanation', async ({
   await nobody.post('/auth/sign-out', { refreshToken: member.refreshToken });
   await openAs(page, member);
   await expect(page.getByText('You were signed out')).toBeVisible();
+});
+
+test('audio plays on and syncs later when the keychain is unreadable', async ({
+  page,
+}) => {
+  const member = await signUp();
+  const [soundBath] = (await member.get('/content?type=sound-bath')).body.items;
+  await controlPlayback(page);
+  await openAs(page, member, `/play/${soundBath.id}`);
+  await waitForPlayback(page);
+
+  // Malformed JSON makes the browser's vault throw, and a 401 forces a read.
+  await page.evaluate(() => window.localStorage.setItem('tokens', '{'));
+  await page.route('**/practice/sync', route => route.fulfill({ status: 401 }));
+  await Promise.all([
+    page.waitForResponse('**/practice/sync'),
+    playFor(page, 70),
+  ]);
+  await waitForPlayback(page);
+
+  const { accessToken, refreshToken } = member;
+  await page.evaluate(
+    tokens => window.localStorage.setItem('tokens', tokens),
+    JSON.stringify({ accessToken, refreshToken }),
+  );
+  await page.unroute('**/practice/sync');
+  await closePlayer(page);
+  await expect
+    .poll(async () => (await member.get('/practice')).body.sessions)
+    .toMatchObject([{ contentId: soundBath.id }]);
 });
