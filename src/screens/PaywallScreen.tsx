@@ -45,6 +45,7 @@ export const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
   const offers = purchasablePlans.flatMap(plan => getOffer(plan) ?? []);
   const selectedOffer =
     offers.find(offer => offer.plan === selectedPlan) ?? offers[0];
+  const isStoreUnavailable = !selectedOffer && !isFetching;
 
   return (
     <Page
@@ -76,7 +77,9 @@ export const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
         </>
       }
     >
-      <PaywallIntro headline={t(`membership.headline.${variant}`)} />
+      {!isStoreUnavailable && (
+        <PaywallIntro headline={t(`membership.headline.${variant}`)} />
+      )}
       {selectedOffer && (
         <PlanPicker
           offers={offers}
@@ -88,7 +91,7 @@ export const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
       {!selectedOffer && isFetching && (
         <Skeleton rows={purchasablePlans.length} height={116} />
       )}
-      {!selectedOffer && !isFetching && (
+      {isStoreUnavailable && (
         <EmptyNotice
           icon="store-alert-outline"
           title={t('membership.noPlans.title')}

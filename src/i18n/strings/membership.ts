@@ -10,7 +10,7 @@ const en = {
     upgrade: 'Give your practice a year',
   },
   features: {
-    classes: 'Thousands of classes and meditations',
+    classes: 'Thousands of guided classes',
     courses: 'Courses that earn a certificate',
     languages: 'Taught in English and Spanish',
   },
@@ -100,7 +100,7 @@ const es: typeof en = {
     upgrade: 'Dale un año a tu práctica',
   },
   features: {
-    classes: 'Miles de clases y meditaciones',
+    classes: 'Miles de clases guiadas',
     courses: 'Cursos y retos con certificado',
     languages: 'En español y en inglés',
   },
@@ -108,7 +108,7 @@ const es: typeof en = {
   plan: { monthly: 'Mensual', annual: 'Anual' },
   period: { monthly: 'al mes', annual: 'al año' },
   trial: '{{days}} días de prueba gratis',
-  saving: 'Ahorra un {{percent}} %',
+  saving: 'Ahorra {{percent}}%',
   journalBonus: 'Diario de práctica gratis',
   noPlans: {
     title: 'La tienda no muestra nuestros planes',
