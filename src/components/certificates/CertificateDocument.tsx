@@ -1,23 +1,15 @@
 import type { Certificate } from '@remanso/core/model/learning';
-import clamp from 'lodash/clamp';
 import type { FC, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { FixedColors, LIGHT } from '../../theme';
 import { Logo, Row } from '../common';
+import { CertificateBorder } from './CertificateBorder';
 import { CertificateFields } from './CertificateFields';
 import { CertificateFooter } from './CertificateFooter';
 import { CertificateText } from './CertificateText';
 import { CERTIFICATE_COLORS, PAGE_MARGIN, PAGE_SIZE } from './certificateTheme';
-
-const MAX_LENGTH_AT_FULL_SIZE = 18;
-const MIN_FONT_SCALE = 0.55;
-
-/** Scales the font down for long `text`, keeping its rendered area roughly constant. */
-const fitFontSize = (text: string, maxFontSize: number): number => {
-  const scale = Math.sqrt(MAX_LENGTH_AT_FULL_SIZE / text.length);
-  return Math.round(maxFontSize * clamp(scale, MIN_FONT_SCALE, 1));
-};
+import { fitText } from './fitText';
 
 interface Props extends ViewProps {
   certificate: Certificate;
@@ -46,7 +38,7 @@ export const CertificateDocument: FC<Props> = ({
           </CertificateText>
         </Row>
         <View>
-          <CertificateText uppercase fontSize={62} color="brand">
+          <CertificateText uppercase fontSize={66} font="serif" color="brand">
             {t('learning.certificate.title')}
           </CertificateText>
           <CertificateText uppercase fontSize={24} font="semiBold">
@@ -57,11 +49,7 @@ export const CertificateDocument: FC<Props> = ({
           <CertificateText fontSize={26}>
             {t('learning.certificate.awardedTo')}
           </CertificateText>
-          <CertificateText
-            fontSize={fitFontSize(name, 64)}
-            font="bold"
-            color="text"
-          >
+          <CertificateText {...fitText(name, 72)} font="serif" color="text">
             {name}
           </CertificateText>
           <View style={styles.divider} />
@@ -69,8 +57,8 @@ export const CertificateDocument: FC<Props> = ({
             {t('learning.certificate.forCompleting')}
           </CertificateText>
           <CertificateText
-            fontSize={fitFontSize(courseTitle, 46)}
-            font="semiBold"
+            {...fitText(courseTitle, 50)}
+            font="serif"
             color="brand"
           >
             {courseTitle}
@@ -84,8 +72,7 @@ export const CertificateDocument: FC<Props> = ({
         <CertificateFields certificate={certificate} />
       </View>
       <CertificateFooter certificate={certificate} />
-      <View style={styles.innerBorder} />
-      <View style={styles.outerBorder} />
+      <CertificateBorder />
     </View>
   );
 };
@@ -96,18 +83,6 @@ const styles = StyleSheet.create({
     minHeight: PAGE_SIZE.height,
     padding: PAGE_MARGIN,
     backgroundColor: CERTIFICATE_COLORS.background,
-  },
-  outerBorder: {
-    position: 'absolute',
-    inset: PAGE_MARGIN - 11,
-    borderWidth: 4,
-    borderColor: CERTIFICATE_COLORS.accent,
-  },
-  innerBorder: {
-    position: 'absolute',
-    inset: PAGE_MARGIN,
-    borderWidth: 2,
-    borderColor: CERTIFICATE_COLORS.brand,
   },
   body: {
     flexGrow: 1,
@@ -121,9 +96,9 @@ const styles = StyleSheet.create({
   award: { gap: 4 },
   divider: {
     width: 360,
-    height: 2,
+    height: 3,
     alignSelf: 'center',
-    marginTop: 4,
+    marginTop: 8,
     marginBottom: 16,
     backgroundColor: CERTIFICATE_COLORS.accent,
   },
