@@ -1,5 +1,6 @@
 import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
 import { isLocked } from '@remanso/core/rules/access';
+import { firstUnfinished } from '@remanso/core/rules/courses';
 import type { FC } from 'react';
 import { useLessonLabels } from '../../hooks/learning/useLessonLabels';
 import { useEnroll } from '../../hooks/learning/useEnroll';
@@ -15,7 +16,9 @@ interface Props {
 
 export const LessonList: FC<Props> = ({ course }) => {
   const { listTitle, getOrdinalLabel } = useLessonLabels(course);
-  const { completedIds, enrolled } = useStanding(course);
+  const courseProgress = useStanding(course);
+  const { completedIds, enrolled } = courseProgress;
+  const nextLessonId = firstUnfinished(course.lessonIds ?? [], courseProgress);
   const { enrollInCourse } = useEnroll(course.id);
   const locked = isLocked(course, useIsMember());
   const openLesson = useOpenLesson();
@@ -38,6 +41,7 @@ export const LessonList: FC<Props> = ({ course }) => {
             number={index + 1}
             ordinalLabel={getOrdinalLabel(lesson.id)}
             completed={completedIds.includes(lesson.id)}
+            isNext={enrolled && lesson.id === nextLessonId}
             onPress={() => handleLessonPress(lesson)}
           />
         ))}

@@ -17,6 +17,8 @@ interface Props {
   /** For example "Day 3". */
   ordinalLabel: string;
   completed: boolean;
+  /** Highlights the lesson that `ContinueButton` opens. */
+  isNext: boolean;
   onPress: () => void;
 }
 
@@ -25,6 +27,7 @@ export const LessonRow: FC<Props> = ({
   number,
   ordinalLabel,
   completed,
+  isNext,
   onPress,
 }) => {
   const styles = useStyles();
@@ -51,7 +54,11 @@ export const LessonRow: FC<Props> = ({
       leading={
         <View
           aria-hidden
-          style={[styles.badge, completed && styles.completedBadge]}
+          style={[
+            styles.badge,
+            completed && styles.completedBadge,
+            isNext && styles.nextBadge,
+          ]}
         >
           {completed ? (
             <Icon name="check" size={20} tone="onBrand" />
@@ -77,5 +84,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 18,
     backgroundColor: colors.tint,
   },
+  nextBadge: { borderWidth: 2, borderColor: colors.brand },
   completedBadge: { backgroundColor: colors.brand },
 }));

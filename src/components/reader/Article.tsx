@@ -4,14 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import type { LoadingItem } from '../../hooks/catalog/useItem';
 import { useReadingProgress } from '../../hooks/learning/useReadingProgress';
-import { useAppSelector } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { selectProgress } from '../../store/practice/selectors';
 import { SPACE } from '../../theme';
 import { SaveButton } from '../catalog/SaveButton';
-import { Note, Page, ProgressBar, TopBar, Waiting } from '../common';
-import { NextLessonButton } from '../courses/NextLessonButton';
+import { Page, ProgressBar, TopBar, Waiting } from '../common';
 import { ArticleBody } from './ArticleBody';
+import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeading } from './ArticleHeading';
 
 interface Props extends LoadingItem {
@@ -29,9 +27,6 @@ export const Article: FC<Props> = ({
   const { t } = useWords();
   const words = useCardWords();
   const { percent, scrollViewProps, setBodyBottom } = useReadingProgress(card);
-  const isRead = useAppSelector(
-    state => !!selectProgress(state, card.id)?.completedAt,
-  );
   const preferredLanguage = words.servedIn(card);
   // An item cached before the membership started has no Spanish body.
   const language = item?.bodyHtml?.[preferredLanguage]
@@ -70,12 +65,7 @@ export const Article: FC<Props> = ({
         ) : (
           <Waiting error={error} onRetry={refetch} />
         )}
-        {isRead && (
-          <Note icon="check-circle" text={t('learning.reader.read')} />
-        )}
-        {isRead && courseId && (
-          <NextLessonButton courseId={courseId} lessonId={card.id} />
-        )}
+        <ArticleFooter articleId={card.id} courseId={courseId} />
       </ScrollView>
     </Page>
   );

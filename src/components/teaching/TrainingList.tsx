@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { useTrainingsQuery } from '../../services/teaching/TeachingService';
 import { SPACE } from '../../theme';
-import { EmptyNotice, Waiting } from '../common';
+import { AppText, EmptyNotice, Waiting } from '../common';
 import { TrainingCard } from './TrainingCard';
 
 export const TrainingList: FC = () => {
@@ -24,6 +24,9 @@ export const TrainingList: FC = () => {
   }
   return (
     <View style={styles.list}>
+      <AppText variant="caption" tone="muted">
+        {t('teaching.trainings.checkout')}
+      </AppText>
       {trainings.map(training => (
         <TrainingCard key={training.id} training={training} />
       ))}
