@@ -13,7 +13,7 @@ import { findOrCreateUser } from '../../backend/src/account/queries';
 import type { Context } from '../../backend/src/context';
 import { parse } from '../../backend/src/http/parse';
 import type { MembershipAdapters } from '../../backend/src/membership/adapters';
-import { entitlementOf } from '../../backend/src/membership/entitlements';
+import { getEntitlement } from '../../backend/src/membership/entitlements';
 import { saveSnapshot } from '../../backend/src/membership/snapshots';
 import type { PurchaseSnapshot } from '../../backend/src/membership/storeAdapter';
 import { subscriptions } from '../../backend/src/membership/tables';
@@ -100,5 +100,5 @@ export const setLocalMembership = async (
     });
     await saveSnapshot(context, LOCAL_STORE, snapshot, user.id);
   }
-  return entitlementOf(context, user.id);
+  return getEntitlement(context, user.id);
 };

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { Refusal } from '../http/Refusal';
-import { entitlementOf } from '../membership/entitlements';
+import { getEntitlement } from '../membership/entitlements';
 import { users } from './tables';
 
 const toUser = (row: typeof users.$inferSelect | undefined): User => {
@@ -29,7 +29,7 @@ export const readAccount = async (
 ): Promise<Account> => {
   const [user, entitlement] = await Promise.all([
     readUser(context.db, userId),
-    entitlementOf(context, userId),
+    getEntitlement(context, userId),
   ]);
   return { user, entitlement };
 };

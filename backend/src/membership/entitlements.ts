@@ -9,12 +9,12 @@ import type { Database } from '../db/connect';
 import { getSubscriptionAccess } from './subscriptionAccess';
 import { subscriptions } from './tables';
 
-type Reader = Pick<Context, 'db' | 'now'>;
+type QueryContext = Pick<Context, 'db' | 'now'>;
 
 const successors = alias(subscriptions, 'successors');
 
-// Every gated request asks this, so it is built once for each pool or transaction.
-const subscriptionsQuery = memoize((db: Database) =>
+// Runs on every gated request, so it is prepared once per pool or transaction.
+const prepareSubscriptionsQuery = memoize((db: Database) =>
   db
     .select()
     .from(subscriptions)
@@ -31,37 +31,37 @@ const subscriptionsQuery = memoize((db: Database) =>
     )
     .prepare('subscriptions_of_user'),
 );
-subscriptionsQuery.cache = new WeakMap();
+prepareSubscriptionsQuery.cache = new WeakMap();
 
-/** Of several subscriptions, the one that lasts longest speaks for the account. */
-export const entitlementOf = async (
-  { db, now }: Reader,
+/** Derives the entitlement from the subscription of `userId` with the latest `expiresAt`. */
+export const getEntitlement = async (
+  { db, now }: QueryContext,
   userId: string,
 ): Promise<Entitlement> => {
-  const rows = await subscriptionsQuery(db).execute({ userId });
-  const all = rows.map(row => ({
+  const rows = await prepareSubscriptionsQuery(db).execute({ userId });
+  const candidates = rows.map(row => ({
     ...row,
     ...getSubscriptionAccess(row, now()),
   }));
-  const live = all.filter(({ status }) => status !== 'expired');
-  const longest = maxBy(all, 'expiresAt');
+  const unexpired = candidates.filter(({ status }) => status !== 'expired');
+  const latest = maxBy(candidates, 'expiresAt');
   return {
     userId,
-    status: longest?.status ?? 'none',
-    plan: longest?.plan ?? null,
+    status: latest?.status ?? 'none',
+    plan: latest?.plan ?? null,
     trialEndsAt:
-      longest?.state === 'trial'
-        ? addHours(longest.startedAt, TRIAL_DAYS * 24).toISOString()
+      latest?.state === 'trial'
+        ? addHours(latest.startedAt, TRIAL_DAYS * 24).toISOString()
         : null,
-    expiresAt: longest?.expiresAt.toISOString() ?? null,
-    journalUnlocked: live.some(({ plan }) => plan === 'annual'),
-    willRenew: !!longest?.willRenew && longest.status !== 'expired',
-    store: longest?.store ?? null,
+    expiresAt: latest?.expiresAt.toISOString() ?? null,
+    journalUnlocked: unexpired.some(({ plan }) => plan === 'annual'),
+    willRenew: !!latest?.willRenew && latest.status !== 'expired',
+    store: latest?.store ?? null,
   };
 };
 
 export const hasMembership = async (
-  reader: Reader,
+  context: QueryContext,
   userId: string,
 ): Promise<boolean> =>
-  isMember(await entitlementOf(reader, userId), reader.now().getTime());
+  isMember(await getEntitlement(context, userId), context.now().getTime());

@@ -6,7 +6,7 @@ import {
 } from '@remanso/core/model/membership';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { entitlementOf } from './entitlements';
+import { getEntitlement } from './entitlements';
 import { subscriptions } from './tables';
 
 interface Grant {
@@ -39,5 +39,5 @@ export const grantMembership = (
       periodAsOf: now(),
       willRenew: false,
     });
-    return entitlementOf({ db: tx, now }, userId);
+    return getEntitlement({ db: tx, now }, userId);
   });

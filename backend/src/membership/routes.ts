@@ -6,7 +6,7 @@ import {
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { route, type Route } from '../http/route';
-import { entitlementOf } from './entitlements';
+import { getEntitlement } from './entitlements';
 import { claimReceipt } from './receipts';
 import { saveSnapshot } from './snapshots';
 
@@ -18,7 +18,7 @@ export const createMembershipRoutes = (context: Context): Route[] => [
     body: receiptSchema,
     async handle({ userId, body }) {
       await claimReceipt(context, userId, body);
-      return entitlementOf(context, userId);
+      return getEntitlement(context, userId);
     },
   }),
   route({
