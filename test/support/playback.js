@@ -9,6 +9,10 @@ const patchMediaAndClock = () => {
     return play.call(this);
   };
 
+  // With this API, axios times its cookie read by performance.now(), so each
+  // clock step would time out a pending request.
+  delete window.cookieStore;
+
   const now = performance.now.bind(performance);
   const { requestAnimationFrame } = window;
   performance.now = () => now() + playback.clockOffsetMs;
