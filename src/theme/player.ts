@@ -10,6 +10,7 @@ export const PLAYER_COLORS: Colors = {
   muted: '#BEBCDC',
   hairline: '#454373',
   outline: '#8886B0',
+  scrim: 'rgba(14, 12, 36, 0.75)',
 };
 
 /** From top to bottom. */

@@ -27,7 +27,7 @@ export const CaptionText: FC<Props> = ({ text }) => {
 const useStyles = themedStyles(colors => ({
   text: {
     alignSelf: 'center',
-    margin: SPACE.cards,
+    margin: SPACE.chips,
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: 8,

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { CaptionTrack } from '@remanso/core/model/playback';
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCaptionTrack } from '../../hooks/player/useCaptionTrack';
 import { usePlaybackState } from '../../hooks/player/usePlaybackState';
 import { useWords } from '../../hooks/useWords';
@@ -42,9 +42,15 @@ export const Captions: FC<Props> = ({ controller, tracks }) => {
       />
     );
   }
-  return text !== '' && <CaptionText text={text} />;
+  return (
+    <View style={styles.cueArea}>
+      {text !== '' && <CaptionText text={text} />}
+    </View>
+  );
 };
 
 const styles = StyleSheet.create({
+  // Reserves two lines, so that the content below does not move between cues.
+  cueArea: { minHeight: 72, justifyContent: 'center', pointerEvents: 'none' },
   retry: { alignSelf: 'center', margin: SPACE.cards },
 });

@@ -5,10 +5,12 @@ import { minutesOf, sessionThresholdSec } from '@remanso/core/rules/playback';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
+import { useScreenShape } from '../../hooks/player/useScreenShape';
 import { useWords } from '../../hooks/useWords';
-import { AppText, Button, IconDisc, Sheet } from '../common';
+import { AppText, Button, IconDisc } from '../common';
 import { NextLessonButton } from '../courses/NextLessonButton';
 import { WeekCard } from '../goals/WeekCard';
+import { PlayerSheet } from './PlayerSheet';
 
 interface Props {
   card: ContentCard;
@@ -24,13 +26,14 @@ export const CompletionSheet: FC<Props> = ({
   onDone,
 }) => {
   const { t } = useWords();
+  const { isLandscape } = useScreenShape();
   const isFocused = useIsFocused();
   const title = useCardWords().title(card);
   const hasSession = secondsPlayed >= sessionThresholdSec(durationSec);
   const minutes = hasSession ? minutesOf(secondsPlayed) : 0;
 
   return (
-    <Sheet
+    <PlayerSheet
       open={isFocused}
       title={t('player.completion.title')}
       footer={
@@ -48,10 +51,14 @@ export const CompletionSheet: FC<Props> = ({
       onClose={onDone}
     >
       <View style={styles.summary}>
-        <IconDisc name="check-bold" size={72} />
-        <AppText variant="headline" tone="brand" centered>
-          {t('player.completion.headline')}
-        </AppText>
+        {!isLandscape && (
+          <>
+            <IconDisc name="check-bold" size={72} />
+            <AppText variant="headline" tone="brand" centered>
+              {t('player.completion.headline')}
+            </AppText>
+          </>
+        )}
         <AppText tone="muted" centered>
           {hasSession
             ? t('player.completion.practiced', { count: minutes, title })
@@ -59,7 +66,7 @@ export const CompletionSheet: FC<Props> = ({
         </AppText>
       </View>
       <WeekCard gainedMinutes={minutes} />
-    </Sheet>
+    </PlayerSheet>
   );
 };
 

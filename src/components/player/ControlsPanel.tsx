@@ -3,13 +3,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme';
 import { Row } from '../common';
 
-export type ControlSlots = Record<
-  'poseGuide' | 'skipButton' | 'heading' | 'scrubber' | 'transport' | 'options',
-  ReactNode
->;
+export interface ControlSlots {
+  captions: ReactNode;
+  poseGuide: ReactNode;
+  skipButton: ReactNode;
+  heading: ReactNode;
+  scrubber: ReactNode;
+  transport: ReactNode;
+  options: ReactNode;
+}
 
 /** Below or beside the media. The details scroll on overflow; the controls stay fixed. */
 export const ControlsPanel: FC<ControlSlots> = ({
+  captions,
   poseGuide,
   skipButton,
   heading,
@@ -18,17 +24,24 @@ export const ControlsPanel: FC<ControlSlots> = ({
   options,
 }) => (
   <View style={styles.panel}>
-    <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
-      <View style={styles.poses}>
-        {poseGuide}
-        {skipButton}
-      </View>
-      {heading}
+    <ScrollView
+      tabIndex={0}
+      style={!poseGuide && styles.collapsed}
+      contentContainerStyle={styles.grow}
+    >
+      {captions}
+      {poseGuide && (
+        <View style={styles.poses}>
+          {poseGuide}
+          {skipButton}
+        </View>
+      )}
+      <View style={styles.heading}>{heading}</View>
     </ScrollView>
-    <View style={styles.controls}>
-      {scrubber}
+    <View style={[styles.controls, !poseGuide && styles.grow]}>
+      <View style={styles.scrubber}>{scrubber}</View>
       {transport}
-      <Row wrap style={styles.options}>
+      <Row wrap gap={6} style={styles.options}>
         {options}
       </Row>
     </View>
@@ -37,19 +50,22 @@ export const ControlsPanel: FC<ControlSlots> = ({
 
 const styles = StyleSheet.create({
   panel: { ...COLUMN, flex: 1 },
-  details: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
+  collapsed: { flexGrow: 0 },
+  grow: { flexGrow: 1 },
   poses: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACE.cards,
-    paddingVertical: SPACE.chips,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.chips,
   },
+  heading: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.chips },
   controls: {
-    flexGrow: 0.4,
+    minHeight: '40%',
     justifyContent: 'space-evenly',
     gap: 4,
-    paddingHorizontal: SPACE.gutter,
     paddingBottom: SPACE.cards,
   },
+  scrubber: { paddingHorizontal: SPACE.gutter },
   options: { justifyContent: 'center' },
 });

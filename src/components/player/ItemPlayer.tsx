@@ -103,7 +103,7 @@ export const ItemPlayer: FC<Props> = ({
       <PlayerLayout
         controller={controller}
         kind={kind}
-        fullScreen={fullScreen}
+        isFullScreen={kind === 'video' && fullScreen.isEnabled}
         topBar={topBar}
         media={
           kind === 'audio' ? (

@@ -2,7 +2,7 @@ import type { RecordingKind } from '@remanso/core/model/catalog';
 import { useDeferredValue, type FC, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import type { FullScreen } from '../../hooks/player/useFullScreen';
+import { useScreenShape } from '../../hooks/player/useScreenShape';
 import type { PlaybackController } from '../../services/player/playbackController';
 import { RADII, SPACE } from '../../theme';
 import { LETTERBOX_COLOR } from '../../theme/player';
@@ -13,60 +13,58 @@ import { BAR_HEIGHT } from './PlayerBar';
 interface Props extends ControlSlots {
   controller: PlaybackController;
   kind: RecordingKind;
-  fullScreen: FullScreen;
+  isFullScreen: boolean;
   topBar: ReactNode;
   media: ReactNode;
-  captions: ReactNode;
 }
 
 /** `media` has the same position in the tree in every layout, so rotation does not remount it. */
 export const PlayerLayout: FC<Props> = ({
   controller,
   kind,
-  fullScreen,
+  isFullScreen,
   topBar,
   media,
-  captions,
-  ...controls
+  ...slots
 }) => {
+  const { isLandscape, isTall } = useScreenShape();
   // The first render mounts only the media, so loading starts before the controls render.
   const showControls = useDeferredValue(true, false);
-  const isFullScreen = kind === 'video' && fullScreen.isEnabled;
+  const showPanel = showControls && !isFullScreen;
+  // Captions would cover the teacher in a small video, so they go below it if they fit.
+  const hasCaptionsInPanel = kind === 'video' && isTall;
+  const hasFixedHeight =
+    kind === 'video' && !isFullScreen && Boolean(slots.poseGuide);
 
   return (
     <SafeAreaView edges={isFullScreen ? [] : undefined} style={styles.fill}>
       {!isFullScreen && (
-        <View style={styles.topBar}>{showControls && topBar}</View>
+        <View style={styles.topBar}>{showPanel && topBar}</View>
       )}
-      <View style={[styles.body, fullScreen.isLandscape && styles.sideBySide]}>
+      <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View
           style={[
-            styles.media,
-            isFullScreen ? styles.fullScreen : styles[kind],
+            hasFixedHeight ? styles.widescreen : styles.fill,
+            kind === 'audio' && styles.artwork,
+            isFullScreen && styles.letterbox,
           ]}
         >
           {media}
-          {showControls && !isFullScreen && captions}
+          {showPanel && !hasCaptionsInPanel && slots.captions}
         </View>
         {!isFullScreen && (
-          <View
-            style={
-              fullScreen.isLandscape || kind === 'video'
-                ? styles.fill
-                : styles.underArtwork
-            }
-          >
-            {showControls && <ControlsPanel {...controls} />}
+          <View style={hasFixedHeight ? styles.fill : styles.compactPanel}>
+            {showPanel && (
+              <ControlsPanel
+                {...slots}
+                captions={hasCaptionsInPanel && slots.captions}
+              />
+            )}
           </View>
         )}
       </View>
       {showControls && isFullScreen && (
-        <ControlsOverlay
-          controller={controller}
-          topBar={topBar}
-          captions={captions}
-          {...controls}
-        />
+        <ControlsOverlay controller={controller} topBar={topBar} {...slots} />
       )}
     </SafeAreaView>
   );
@@ -75,21 +73,15 @@ export const PlayerLayout: FC<Props> = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   topBar: { minHeight: BAR_HEIGHT },
-  body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  media: { overflow: 'hidden', justifyContent: 'flex-end' },
-  fullScreen: { flex: 1, backgroundColor: LETTERBOX_COLOR },
-  video: {
-    width: '100%',
-    aspectRatio: 16 / 9,
-    backgroundColor: LETTERBOX_COLOR,
-  },
-  audio: {
-    flex: 1,
+  widescreen: { width: '100%', aspectRatio: 16 / 9 },
+  letterbox: { backgroundColor: LETTERBOX_COLOR },
+  artwork: {
+    overflow: 'hidden',
     margin: SPACE.gutter,
     marginTop: SPACE.chips,
     marginBottom: SPACE.cards,
     borderRadius: RADII.hero,
   },
-  underArtwork: { flexBasis: 360, flexGrow: 0.15, maxHeight: '66%' },
+  compactPanel: { flexBasis: 340, flexGrow: 0.15, maxHeight: '100%' },
 });

@@ -1,14 +1,13 @@
 import type { PoseCue } from '@remanso/core/model/catalog';
 import { findPoseIndex } from '@remanso/core/rules/poseTimeline';
 import type { FC } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useVocabulary } from '../../hooks/catalog/useVocabulary';
 import { usePlaybackState } from '../../hooks/player/usePlaybackState';
+import { useScreenShape } from '../../hooks/player/useScreenShape';
 import { useWords } from '../../hooks/useWords';
 import type { PlaybackController } from '../../services/player/playbackController';
 import { AppText } from '../common';
-
-const MIN_TALL_HEIGHT = 700;
 
 interface Props {
   controller: PlaybackController;
@@ -19,7 +18,7 @@ interface Props {
 export const PoseGuide: FC<Props> = ({ controller, timeline }) => {
   const { t } = useWords();
   const { nameOf } = useVocabulary();
-  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
+  const { isTall } = useScreenShape();
   const index = usePlaybackState(controller, state =>
     findPoseIndex(timeline, state.positionSec),
   );

@@ -5,7 +5,8 @@ import { useCardWords } from '../../hooks/catalog/useCardWords';
 import type { Queue } from '../../hooks/player/useQueue';
 import { useWords } from '../../hooks/useWords';
 import { Poster } from '../catalog/Poster';
-import { Card, Icon, IconButton, ListRow, Sheet } from '../common';
+import { Card, Icon, IconButton, ListRow } from '../common';
+import { PlayerSheet } from './PlayerSheet';
 
 interface Props {
   queue: Queue;
@@ -24,7 +25,7 @@ export const QueueButton: FC<Props> = ({ queue, onChoose }) => {
         label={t('player.queue.title')}
         onPress={() => setOpen(true)}
       />
-      <Sheet
+      <PlayerSheet
         open={open}
         title={queue.name ?? t('player.queue.title')}
         onClose={() => setOpen(false)}
@@ -54,7 +55,7 @@ export const QueueButton: FC<Props> = ({ queue, onChoose }) => {
             );
           })}
         </Card>
-      </Sheet>
+      </PlayerSheet>
     </>
   );
 };

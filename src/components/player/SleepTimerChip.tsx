@@ -7,7 +7,8 @@ import { useState, type FC } from 'react';
 import { usePlaybackState } from '../../hooks/player/usePlaybackState';
 import { useWords } from '../../hooks/useWords';
 import type { PlaybackController } from '../../services/player/playbackController';
-import { AppText, Chip, Row, Sheet } from '../common';
+import { AppText, Chip, Row } from '../common';
+import { PlayerSheet } from './PlayerSheet';
 
 interface Props {
   controller: PlaybackController;
@@ -41,7 +42,7 @@ export const SleepTimerChip: FC<Props> = ({ controller }) => {
         }
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
+      <PlayerSheet open={open} title={title} onClose={() => setOpen(false)}>
         <AppText tone="muted">{t('player.sleep.description')}</AppText>
         <Row wrap>
           {[...SLEEP_TIMER_OPTIONS, null].map(option => (
@@ -53,7 +54,7 @@ export const SleepTimerChip: FC<Props> = ({ controller }) => {
             />
           ))}
         </Row>
-      </Sheet>
+      </PlayerSheet>
     </>
   );
 };

@@ -23,7 +23,7 @@ export const UpNext: FC<Props> = ({ card, onPlay }) => {
   const { t } = useWords();
   const words = useCardWords();
   const navigation = useNavigation();
-  const count = useCountdown(COUNTDOWN_SEC, onPlay);
+  const remainingSec = useCountdown(COUNTDOWN_SEC, onPlay);
 
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.scrim]}>
@@ -34,12 +34,12 @@ export const UpNext: FC<Props> = ({ card, onPlay }) => {
         aria-label={t('player.queue.upNext')}
         style={styles.card}
       >
-        <Row style={styles.top}>
+        <Row wrap style={styles.header}>
           <AppText role="heading" variant="eyebrow" tone="brand">
             {t('player.queue.upNext')}
           </AppText>
           <AppText role="timer" variant="strong">
-            {t('player.queue.startsIn', { count })}
+            {t('player.queue.startsIn', { count: remainingSec })}
           </AppText>
         </Row>
         <Row gap={SPACE.padding}>
@@ -48,7 +48,7 @@ export const UpNext: FC<Props> = ({ card, onPlay }) => {
             <AppText variant="section" numberOfLines={3}>
               {words.title(card)}
             </AppText>
-            <AppText tone="muted">
+            <AppText variant="caption" tone="muted">
               {words.kind(card)} · {words.length(card)}
             </AppText>
           </Fill>
@@ -87,7 +87,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADII.hero,
     backgroundColor: colors.card,
   },
-  top: { justifyContent: 'space-between' },
-  poster: { width: 96, height: 72, borderRadius: RADII.button },
+  header: { justifyContent: 'space-between' },
+  poster: { width: 80, height: 64, borderRadius: RADII.button },
   finish: { marginTop: SPACE.chips },
 }));

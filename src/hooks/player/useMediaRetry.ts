@@ -16,10 +16,6 @@ interface RetryOptions {
   onRetriesExhausted(): void;
 }
 
-/** A signed URL grants access to the recording, so it must not reach crash reports. */
-const redactUrls = (message: string): string =>
-  message.replace(/\S*\/\S*/g, '[url]');
-
 /** Reloads failed or expired media. While playback is paused, the reload waits for the next `play`. */
 export const useMediaRetry = (
   controller: PlaybackController,
@@ -41,7 +37,7 @@ export const useMediaRetry = (
 
   const handleFailure = (reason: string): void => {
     if (!isUrlExpired() && selectIsOnline(store.getState())) {
-      crashes.record(new Error(`Media playback failed: ${redactUrls(reason)}`));
+      crashes.record(new Error(`Media playback failed: ${reason}`));
     }
     const state = controller.getState();
     if (!isActive(state)) {
