@@ -72,7 +72,7 @@ export interface PracticeChanges extends RecordLists {
   /** Earlier days come only as totals. */
   sessionsFrom: LocalDate;
   days: DayTotals;
-  /** For the Continue rows and the first rows of Saved and History. */
+  /** For the Continue rows. */
   cards: ContentCard[];
   now: string;
 }

@@ -17,7 +17,6 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { uniq } from 'lodash-es';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { findDayTotals, findSessions } from './sessions';
@@ -34,8 +33,6 @@ import { toRecord } from './toRecord';
 const RECENT_DAYS = 60;
 const FRESH_RECORDS = 200;
 const PAGE_RECORDS = 1000;
-/** Enough cards to fill the first screen of Saved or History. */
-const LIST_CARD_COUNT = 10;
 
 const findRevision = async (db: Database, userId: string): Promise<number> => {
   const [account] = await db
@@ -125,21 +122,17 @@ export const findChanges = async (
   });
   const cutShort = places.length === limit || saves.length === limit;
   const reached = cutShort ? 0 : pageEnd;
-  const saveRecords = saves.map(toRecord);
-  const cardIds = [
-    ...CONTINUE_ROWS.flatMap(row => unfinishedIn(row, progress)),
-    ...saveRecords.filter(save => save.saved).slice(0, LIST_CARD_COUNT),
-    ...sessions.slice(0, LIST_CARD_COUNT),
-  ].map(record => record.contentId);
 
   return {
     progress,
     sessions,
-    saves: saveRecords,
+    saves: saves.map(toRecord),
     goals: goals.map(toRecord),
     days,
     sessionsFrom,
-    cards: uniq(cardIds).flatMap(id => catalog.card(id) ?? []),
+    cards: CONTINUE_ROWS.flatMap(row => unfinishedIn(row, progress)).flatMap(
+      ({ contentId }) => catalog.card(contentId) ?? [],
+    ),
     fresh,
     cursor: reached,
     more: reached < revision,

@@ -19,7 +19,7 @@ export const HistoryList: FC = () => {
   const dispatch = useAppDispatch();
   const pull = usePracticePull();
   const { sessions, more, error, loadMore } = useHistory();
-  const [doomed, setDoomed] = useState<PracticeSession>();
+  const [sessionToDelete, setSessionToDelete] = useState<PracticeSession>();
   const ids = sessions.map(session => session.contentId);
 
   const renderSession: ListRenderItem<PracticeSession> = ({ item, index }) => {
@@ -39,7 +39,7 @@ export const HistoryList: FC = () => {
               icon="trash-can-outline"
               tone="muted"
               label={t('practice.history.delete', { time })}
-              onPress={() => setDoomed(item)}
+              onPress={() => setSessionToDelete(item)}
             />
           }
         />
@@ -48,10 +48,10 @@ export const HistoryList: FC = () => {
   };
 
   const handleDelete = (): void => {
-    if (doomed) {
-      dispatch(deleteSession(doomed));
+    if (sessionToDelete) {
+      dispatch(deleteSession(sessionToDelete));
     }
-    setDoomed(undefined);
+    setSessionToDelete(undefined);
   };
 
   return (
@@ -77,12 +77,12 @@ export const HistoryList: FC = () => {
         ListFooterComponentStyle={styles.footer}
       />
       <ConfirmSheet
-        open={doomed !== undefined}
+        open={sessionToDelete !== undefined}
         title={t('practice.history.deleteTitle')}
         line={t('practice.history.deleteLine')}
         confirmLabel={t('common.delete')}
         onConfirm={handleDelete}
-        onClose={() => setDoomed(undefined)}
+        onClose={() => setSessionToDelete(undefined)}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ComponentProps, FC } from 'react';
 import { useCards } from '../../hooks/catalog/useCards';
 import { useAppSelector } from '../../hooks/useStore';
@@ -6,27 +7,30 @@ import { selectIsOnline } from '../../store/connection/selectors';
 import { ContentRow } from '../catalog/ContentRow';
 import { Note, Skeleton } from '../common';
 
-const CARDS_A_REQUEST = 25;
+const BATCH_SIZE = 25;
 
 interface Props extends Omit<ComponentProps<typeof ContentRow>, 'card'> {
   ids: string[];
   index: number;
 }
 
-/** A row of a long list of ids. Neighbours ask for the same cards, and so share one request. */
+/** Renders the card of `ids[index]`. Rows in the same batch share one request. */
 export const ListedRow: FC<Props> = ({ ids, index, ...row }) => {
   const { t } = useWords();
-  const online = useAppSelector(selectIsOnline);
-  const place = index % CARDS_A_REQUEST;
-  const first = index - place;
-  const card = useCards(ids.slice(first, first + CARDS_A_REQUEST))[place];
+  const isOnline = useAppSelector(selectIsOnline);
+  const offset = index % BATCH_SIZE;
+  const batchStart = index - offset;
+  const card = useCards(ids.slice(batchStart, batchStart + BATCH_SIZE))[offset];
 
   if (card) {
     return <ContentRow card={card} {...row} />;
   }
-  return online ? (
+  return isOnline ? (
     <Skeleton height={row.compact ? 80 : undefined} />
   ) : (
-    <Note icon="wifi-off" text={t('practice.notOnPhone')} />
+    <Note
+      icon="wifi-off"
+      text={compact([row.line, t('practice.notOnPhone')]).join('\n')}
+    />
   );
 };

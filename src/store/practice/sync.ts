@@ -1,14 +1,11 @@
-import {
-  CONTINUE_ROWS,
-  RECORD_KINDS,
-  type RecordLists,
-} from '@remanso/core/model/practice';
+import { RECORD_KINDS, type RecordLists } from '@remanso/core/model/practice';
 import { byKind } from '@remanso/core/rules/records';
 import type { Extra } from '../../services/extra';
 import { errorCode } from '../../services/http/RequestError';
 import { PracticeService } from '../../services/practice/PracticeService';
-import { cardsReceived, cardsRetained } from '../catalog/cardsSlice';
+import { cardsReceived } from '../catalog/cardsSlice';
 import type { AppThunk, RootState } from '../types';
+import { cacheListCards } from './cacheListCards';
 import { sizeOf } from './layers';
 import {
   batchAnswered,
@@ -16,24 +13,14 @@ import {
   clockCompared,
   syncFailed,
 } from './practiceSlice';
-import { selectSavedIds, selectUnfinished } from './selectors';
 
 const BATCH_SIZE = 100;
-const MAX_RETAINED_SAVES = 200;
 const UNTRACKED = { track: false };
 
 const { pushPractice, pullPractice } = PracticeService.endpoints;
 
 /** Sends one request and resolves to the backend's time. */
 type SyncRequest = AppThunk<Promise<string>>;
-
-/** The cards that Home and Library need offline, which browsing must not evict. */
-const selectRetainedCardIds = (state: RootState): string[] => [
-  ...CONTINUE_ROWS.flatMap(row => selectUnfinished(state, row)).map(
-    progress => progress.contentId,
-  ),
-  ...selectSavedIds(state).slice(0, MAX_RETAINED_SAVES),
-];
 
 const pushBatch: SyncRequest = async (dispatch, getState, { device }) => {
   const { queue } = getState().practice;
@@ -62,7 +49,7 @@ const pullChanges: SyncRequest = async (dispatch, getState) => {
   ).unwrap();
   dispatch(cardsReceived(changes.cards));
   dispatch(changesPulled(changes));
-  dispatch(cardsRetained(selectRetainedCardIds(getState())));
+  dispatch(cacheListCards());
   return changes.now;
 };
 
