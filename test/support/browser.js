@@ -8,6 +8,8 @@ export { expect };
 export const nobody = clientOf(TEST_BACKEND_URL);
 export const editor = clientOf(TEST_BACKEND_URL, TEST_EDITOR_KEY);
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
 export const getButton = (page, name) => page.getByRole('button', { name });
 
 /** An account past Onboarding, and a client that calls as it. */

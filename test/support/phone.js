@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { isNil, omitBy } from 'lodash-es';
 import { flushPractice } from '../../src/store/practice/actions';
 import { pullWanted } from '../../src/store/practice/practiceSlice';
 import { createTestStore } from './store';
@@ -18,9 +19,7 @@ export const openPhone = (member, { skewMs = 0 } = {}) => {
     if (data) {
       return member.post(url, data);
     }
-    return member.get(
-      params.cursor === null ? url : `${url}?cursor=${params.cursor}`,
-    );
+    return member.get(`${url}?${new URLSearchParams(omitBy(params, isNil))}`);
   };
 
   const request = async config => {

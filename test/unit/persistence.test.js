@@ -8,12 +8,19 @@ import {
   selectCard,
 } from '../../src/store/catalog/cardsSlice';
 import { createPersistence } from '../../src/store/persistence';
+import {
+  recordProgress,
+  setGoal,
+  toggleSaved,
+} from '../../src/store/practice/actions';
 import { recordsQueued } from '../../src/store/practice/practiceSlice';
 import { selectSavedIds } from '../../src/store/practice/selectors';
 import { STORED_PARTS } from '../../src/store/storedParts';
+import storedState from '../fixtures/storedState.json';
 import { createTestStore } from '../support/store';
 
 const USER_ID = 'member';
+const NOW = '2027-01-08T12:02:00.000Z';
 const SAVE = {
   contentId: 'flow',
   saved: true,
@@ -24,7 +31,9 @@ const storage = createAsyncStorage('in-memory');
 
 /** Simulates a launch: a new store, restored from storage, that persists its changes. */
 const launchStore = async () => {
-  const store = createTestStore();
+  const store = createTestStore({
+    device: { clock: { now: () => Date.parse(NOW) } },
+  });
   const onError = vi.fn();
   const persistence = createPersistence(
     store,
@@ -42,6 +51,7 @@ const receiveCards = ids => cardsReceived(ids.map(id => ({ id: String(id) })));
 
 afterEach(async () => {
   vi.useRealTimers();
+  vi.unstubAllEnvs();
   await storage.clear();
 });
 
@@ -128,5 +138,53 @@ describe('the cache', () => {
     store.dispatch(receiveCards(range(500, 1000)));
 
     expect(selectCard(store.getState(), 'saved')).toEqual({ id: 'saved' });
+  });
+});
+
+// Installed phones hold data in this format. If a test here fails, add a migration: do not edit the fixture.
+describe('the stored format', () => {
+  test.each(['practice/queue', 'reminders'])(
+    'of %s is restored unchanged',
+    async name => {
+      await storage.setItem(
+        `${USER_ID}/${name}`,
+        JSON.stringify(storedState[name]),
+      );
+
+      const { store } = await launchStore();
+
+      const part = STORED_PARTS.find(candidate => candidate.name === name);
+      expect(part.select(store.getState())).toEqual(storedState[name].value);
+    },
+  );
+
+  test('is what the queue is written in', async () => {
+    vi.stubEnv('TZ', 'UTC');
+    const { store } = await launchStore();
+    const card = storedState.cards.value.byId['sunrise-standing-flow'];
+    const session = {
+      id: '6yTG5GuQio23zg1aJXNfR',
+      startedAt: '2027-01-08T12:00:00.000Z',
+      timeZone: 'UTC',
+      secondsPlayed: 118,
+      updatedAt: NOW,
+    };
+
+    store.dispatch(
+      recordProgress({
+        card,
+        positionSec: 118,
+        percent: 19.6,
+        completed: false,
+        session,
+      }),
+    );
+    store.dispatch(toggleSaved(card));
+    store.dispatch(
+      setGoal({ metric: 'sessions', target: 2, weekStartsOn: 'mon' }),
+    );
+
+    const json = await storage.getItem(`${USER_ID}/practice/queue`);
+    expect(JSON.parse(json)).toEqual(storedState['practice/queue']);
   });
 });
