@@ -65,6 +65,17 @@ test('a request needs a school or a registry number', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('leaving a partly filled request asks for confirmation', async ({
+  page,
+}) => {
+  await openAs(page, await signUp(), '/teacher-request');
+  await getSchoolField(page).fill('Escuela');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('a declined request shows its reason as plain text, above the prefilled form', async ({
   page,
 }) => {

@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ChoiceCard';
 export * from './ConfirmSheet';
+export * from './DiscardChangesGuard';
 export * from './EmptyNotice';
 export * from './ErrorNotice';
 export * from './FormField';

@@ -17,8 +17,15 @@ import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
 import { BenefitChips } from '../catalog/BenefitChips';
 import { PosePicker } from '../catalog/PosePicker';
-import { AppText, Button, FormField, Note, Page, TopBar } from '../common';
-import { DiscardChangesGuard } from './DiscardChangesGuard';
+import {
+  AppText,
+  Button,
+  DiscardChangesGuard,
+  FormField,
+  Note,
+  Page,
+  TopBar,
+} from '../common';
 
 interface Props {
   title: string;

@@ -11,17 +11,23 @@ import { useWords } from '../../hooks/useWords';
 import { useAccountQuery } from '../../services/account/AccountService';
 import { useRequestTeacherStatusMutation } from '../../services/teaching/TeachingService';
 import { SPACE } from '../../theme';
-import { AppText, Button, FormField, Note } from '../common';
+import {
+  AppText,
+  Button,
+  DiscardChangesGuard,
+  FormField,
+  Note,
+} from '../common';
 
 interface Props {
-  /** The last request, whose details fill the form. */
+  /** The previous request, which supplies the form's initial values. */
   request: TeacherRequest | null | undefined;
   onSent: () => void;
 }
 
 export const RequestForm: FC<Props> = ({ request, onSent }) => {
   const { t, explain } = useWords();
-  const [send, { error }] = useRequestTeacherStatusMutation();
+  const [sendRequest, { error }] = useRequestTeacherStatusMutation();
   const account = useAccountQuery();
   const { control, handleSubmit, setFocus, formState } =
     useForm<TeacherCredentials>({
@@ -34,7 +40,7 @@ export const RequestForm: FC<Props> = ({ request, onSent }) => {
     });
 
   const handleSend = handleSubmit(async credentials => {
-    if ((await send(credentials)).data) {
+    if ((await sendRequest(credentials)).data) {
       await account.refetch();
       onSent();
     }
@@ -73,6 +79,7 @@ export const RequestForm: FC<Props> = ({ request, onSent }) => {
         busy={formState.isSubmitting}
         onPress={handleSend}
       />
+      <DiscardChangesGuard hasUnsavedChanges={formState.isDirty} />
     </View>
   );
 };

@@ -53,9 +53,6 @@ const en = {
     poses: 'Poses (optional)',
     posesInvalid: 'Choose up to {{max}} poses.',
     create: 'Create playlist',
-    discardTitle: 'Discard your changes?',
-    discardLine: 'What you entered here hasn’t been saved.',
-    discard: 'Discard',
   },
   errors: {
     not_playable: 'Only video and audio classes can go in a playlist.',
@@ -116,9 +113,6 @@ const es: typeof en = {
     poses: 'Posturas (opcional)',
     posesInvalid: 'Elige {{max}} posturas como máximo.',
     create: 'Crear lista',
-    discardTitle: '¿Descartar los cambios?',
-    discardLine: 'Lo que escribiste aquí no se ha guardado.',
-    discard: 'Descartar',
   },
   errors: {
     not_playable: 'Una lista solo admite clases de vídeo o de audio.',

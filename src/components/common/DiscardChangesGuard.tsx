@@ -6,7 +6,7 @@ import {
 import { useState, type FC } from 'react';
 import { Keyboard } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { ConfirmSheet } from '../common';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props {
   hasUnsavedChanges: boolean;
@@ -33,9 +33,9 @@ export const DiscardChangesGuard: FC<Props> = ({ hasUnsavedChanges }) => {
   return (
     <ConfirmSheet
       open={blockedAction !== undefined}
-      title={t('library.form.discardTitle')}
-      line={t('library.form.discardLine')}
-      confirmLabel={t('library.form.discard')}
+      title={t('common.discardTitle')}
+      line={t('common.discardLine')}
+      confirmLabel={t('common.discard')}
       onConfirm={handleDiscard}
       onClose={() => setBlockedAction(undefined)}
     />
