@@ -9,7 +9,7 @@ const WIDTH = PAGE_SIZE.width - 2 * PAGE_MARGIN;
 const HEIGHT = 170;
 const SUN = { x: WIDTH / 2, y: 118, radius: 54 };
 const RAY_START_RADIUS = SUN.radius + 14;
-const RAY_ANGLES_DEGREES = range(0, 181, 7.5);
+const RAY_ANGLES_DEGREES = range(15, 166, 7.5);
 
 const WAVES = [
   { y: 112, amplitude: 22, color: '#CFE5D6' },

@@ -49,6 +49,7 @@ export const Article: FC<Props> = ({
         label={t('learning.reader.progress')}
       />
       <ScrollView
+        tabIndex={0}
         // Android's overscroll stretch crashes on a very tall WebView.
         overScrollMode="never"
         contentContainerStyle={styles.content}

@@ -39,17 +39,21 @@ export const TrainingPrices: FC<Props> = ({
         <AppText variant="caption" tone="muted">
           {t('teaching.trainings.fullPrice')}
         </AppText>
-        <AppText tone="muted" style={styles.strikethrough}>
-          {formatPrice(priceFull)}
-        </AppText>
+        <Row>
+          <AppText tone="muted" style={styles.strikethrough}>
+            {formatPrice(priceFull)}
+          </AppText>
+          {discountPercent > 0 && (
+            <View>
+              <Tag
+                label={t('teaching.trainings.saving', {
+                  percent: discountPercent,
+                })}
+              />
+            </View>
+          )}
+        </Row>
       </View>
-      {discountPercent > 0 && (
-        <View style={styles.discount}>
-          <Tag
-            label={t('teaching.trainings.saving', { percent: discountPercent })}
-          />
-        </View>
-      )}
     </Row>
   );
 };
@@ -61,5 +65,4 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.hairline,
   },
   strikethrough: { lineHeight: 30, textDecorationLine: 'line-through' },
-  discount: { marginLeft: 'auto' },
 }));
