@@ -1,4 +1,12 @@
-import { useEffect, useRef, type FC, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type FC,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
@@ -10,6 +18,7 @@ import { COLUMN, RADII, SPACE, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
+import { createSheetQueue, SheetQueueContext } from './sheetQueue';
 
 interface Props {
   open: boolean;
@@ -33,6 +42,9 @@ export const Sheet: FC<Props> = ({
   const reducedMotion = useReducedMotion();
   const maxHeight = useWindowDimensions().height * 0.86;
   const sheet = useRef<ActionSheetRef>(null);
+  const queue = use(SheetQueueContext);
+  const [nestedQueue] = useState(createSheetQueue);
+  const showSheet = useCallback(() => sheet.current?.show(), []);
   // The library keeps the handler that it had when the sheet opened.
   const onDismiss = useRef<() => void>(undefined);
 
@@ -42,11 +54,19 @@ export const Sheet: FC<Props> = ({
 
   useEffect(() => {
     if (open) {
-      sheet.current?.show();
+      queue.enqueue(showSheet);
     } else if (sheet.current?.isOpen()) {
       sheet.current.hide();
+    } else {
+      queue.dequeue(showSheet);
     }
-  }, [open]);
+  }, [open, queue, showSheet]);
+  useEffect(() => () => queue.dequeue(showSheet), [queue, showSheet]);
+
+  const handleClose = (): void => {
+    queue.dequeue(showSheet);
+    onDismiss.current?.();
+  };
 
   return (
     <ActionSheet
@@ -55,31 +75,33 @@ export const Sheet: FC<Props> = ({
       defaultOverlayOpacity={0.5}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       containerStyle={styles.sheet}
-      onClose={() => onDismiss.current?.()}
+      onClose={handleClose}
     >
-      <View style={[styles.body, { maxHeight }]}>
-        <Row style={styles.header}>
-          <Fill>
-            <AppText role="heading" variant="section">
-              {title}
-            </AppText>
-          </Fill>
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      <SheetQueueContext value={nestedQueue}>
+        <View style={[styles.body, { maxHeight }]}>
+          <Row style={styles.header}>
+            <Fill>
+              <AppText role="heading" variant="section">
+                {title}
+              </AppText>
+            </Fill>
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </SheetQueueContext>
     </ActionSheet>
   );
 };
