@@ -1,6 +1,7 @@
 import type { FC, RefObject } from 'react';
 import type { VideoRef } from 'react-native-video';
 import type { FullScreen } from '../../hooks/player/useFullScreen';
+import { useDevice } from '../../hooks/useDevice';
 import { useWords } from '../../hooks/useWords';
 import { IconButton } from '../common';
 
@@ -14,8 +15,10 @@ export const VideoButtons: FC<Props> = ({
   fullScreen: { isEnabled, toggle },
 }) => {
   const { t } = useWords();
+  const { AirPlayButton } = useDevice();
   return (
     <>
+      <AirPlayButton />
       <IconButton
         icon="picture-in-picture-bottom-right"
         label={t('player.pictureInPicture')}
