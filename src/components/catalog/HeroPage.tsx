@@ -41,7 +41,11 @@ export const HeroPage: FC<Props> = ({ title, hero, children }) => {
           onPress={navigation.goBack}
         />
       )}
-      <ScrollView scrollEventThrottle={32} onScroll={handleScroll}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      >
         <View
           onLayout={({ nativeEvent }) => {
             heroHeight.current = nativeEvent.layout.height;
