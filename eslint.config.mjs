@@ -37,6 +37,13 @@ const INTL_APIS_MISSING_IN_HERMES = [
 
 /** Rejects code that passes the type checker and works in Chromium, but not on a phone. */
 const phoneRules = {
+  'no-restricted-imports': [
+    'error',
+    ...['date-fns', 'lodash'].map(name => ({
+      name,
+      message: `Import from ${name}/<function>: Metro does not tree-shake.`,
+    })),
+  ],
   'no-restricted-properties': [
     'error',
     ...INTL_APIS_MISSING_IN_HERMES.map(property => ({

@@ -1,5 +1,5 @@
 import { TRIAL_DAYS } from '@remanso/core/model/membership';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../hooks/useDevice';
