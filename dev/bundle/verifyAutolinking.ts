@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
-import { runCommand } from './runCommand';
+import { readJsonOutput } from './runCommand';
 
 const NATIVE_DIRECTORIES = { android: ['android'], ios: ['ios', 'apple'] };
 
 export type Platform = keyof typeof NATIVE_DIRECTORIES;
 
 const runAutolinking = <Output>(command: string, platform: string): Output =>
-  JSON.parse(
-    runCommand('expo-modules-autolinking', [
-      command,
-      `--platform=${platform}`,
-      '--json',
-    ]),
-  );
+  readJsonOutput('expo-modules-autolinking', [
+    command,
+    `--platform=${platform}`,
+    '--json',
+  ]);
 
 const listNativeDependencies = (platform: Platform): string[] => {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
