@@ -42,10 +42,13 @@ export const useStream = (
     return { isReady, stream: isReady ? data : undefined };
   });
 
-  const requestStream = () =>
-    store.dispatch(
-      initiate(queryArgs, { forceRefetch: true, subscribe: false }),
-    );
+  const requestStream = async () => {
+    // The subscription stops a concurrent tag invalidation from discarding the result.
+    const query = store.dispatch(initiate(queryArgs, { forceRefetch: true }));
+    const result = await query;
+    query.unsubscribe();
+    return result;
+  };
 
   const stopWithError = (error: StreamError): void => {
     controller.pause();
