@@ -21,6 +21,12 @@ const fetchPractice = async member => (await member.get('/practice')).body;
 
 const getPositionSec = async page => (await getMediaState(page)).currentTime;
 
+const playAndPauseAt = async (page, positionSec) => {
+  await waitForPlayback(page);
+  await playFor(page, positionSec - (await getPositionSec(page)));
+  await page.evaluate(() => window.playback.media.pause());
+};
+
 const openAsMember = async (page, path, profile) => {
   const member = await signUp(profile);
   await openAs(page, member, path);
@@ -33,7 +39,7 @@ test('playing 6 of 10 minutes records one session and a position of 60%', async 
   page,
 }) => {
   const member = await openAsMember(page, `/play/${TEN_MINUTE_VIDEO}`);
-  await playFor(page, 358);
+  await playAndPauseAt(page, 359);
   await closePlayer(page);
 
   await expect(
@@ -63,7 +69,7 @@ test('resuming at 60% and playing to 96% completes the item and adds weekly minu
   });
   await openAs(page, member, `/classes/${TEN_MINUTE_VIDEO}`);
   await getButton(page, 'Resume · 4 min left').click();
-  await playFor(page, 214);
+  await playAndPauseAt(page, 576);
   await expect(page.getByText('Practice complete')).toBeHidden();
 
   await closePlayer(page);
@@ -188,6 +194,19 @@ test('finishing a lesson offers the next lesson', async ({ page }) => {
 
   await expect(page).toHaveURL(/\/play\/stillness-2/);
   await waitForPlayback(page);
+});
+
+test('captions show the current cue in the chosen language', async ({
+  page,
+}) => {
+  await openAsMember(page, `/play/${TEN_MINUTE_VIDEO}`);
+  await waitForPlayback(page);
+  await getButton(page, 'Pause').click();
+  await page.locator('video').evaluate(video => (video.currentTime = 201));
+  await getButton(page, 'Captions').click();
+  await page.getByRole('tab', { name: 'Spanish' }).click();
+
+  await expect(page.getByText(/^Perro boca abajo\. Empuja/)).toBeVisible();
 });
 
 test('the sleep timer stops audio after the chosen time', async ({ page }) => {

@@ -1,18 +1,18 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 
-/** What the stand-ins for the two native players have been given to play, oldest first. */
+/** Every source loaded into the fake video and audio players, oldest first. */
 export const loadedMedia = [];
 
-/** `tell` passes each change on to the app, as its library would. */
-const loadMedia = (url, positionSec, tell) => {
+/** `emitEvents` reports each update to the app the way the real library does. */
+const loadMedia = (url, positionSec, emitEvents) => {
   const media = {
     url,
     positionSec,
     playing: false,
     volume: 1,
-    change(changes) {
+    update(changes) {
       Object.assign(media, changes);
-      tell(changes);
+      emitEvents(changes);
     },
   };
   loadedMedia.push(media);
@@ -22,7 +22,7 @@ const loadMedia = (url, positionSec, tell) => {
 const createAudioPlayer = () => {
   const listeners = new Set();
   let media;
-  const tell = ({ ended = false, error = null }) =>
+  const emitStatus = ({ ended = false, error = null }) =>
     listeners.forEach(listener =>
       listener({
         currentTime: media.positionSec,
@@ -41,14 +41,14 @@ const createAudioPlayer = () => {
       media.volume = volume;
     },
     replace({ uri }) {
-      media = loadMedia(uri, 0, tell);
-      tell({});
+      media = loadMedia(uri, 0, emitStatus);
+      emitStatus({});
     },
-    play: () => media.change({ playing: true }),
-    pause: () => media.playing && media.change({ playing: false }),
-    seekTo: async positionSec => media.change({ positionSec }),
-    setActiveForLockScreen: (_active, lockScreen) =>
-      Object.assign(media, { lockScreen }),
+    play: () => media.update({ playing: true }),
+    pause: () => media.playing && media.update({ playing: false }),
+    seekTo: async positionSec => media.update({ positionSec }),
+    setActiveForLockScreen: (_active, lockScreenMetadata) =>
+      Object.assign(media, { lockScreenMetadata }),
     addListener(_name, listener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
@@ -63,34 +63,37 @@ export const fakeExpoAudio = {
   setAudioModeAsync: async () => {},
 };
 
-export const FakeVideo = ({ ref, source, paused, ...on }) => {
+export const FakeVideo = ({ ref, source, paused, ...handlers }) => {
+  const emitEvents = ({ loaded, positionSec, playing, ended, error }) => {
+    if (loaded) {
+      handlers.onLoad();
+    }
+    if (positionSec !== undefined) {
+      handlers.onProgress({ currentTime: positionSec });
+    }
+    if (playing !== undefined) {
+      handlers.onPlaybackStateChanged({ isPlaying: playing });
+      handlers.onBuffer({ isBuffering: false });
+    }
+    if (ended) {
+      handlers.onEnd();
+    }
+    if (error) {
+      handlers.onError({ error: { errorString: error } });
+    }
+  };
   const [media] = useState(() =>
-    loadMedia(
-      source.uri,
-      source.startPosition / 1000,
-      ({ positionSec, playing, ended, error }) => {
-        if (positionSec !== undefined) {
-          on.onProgress({ currentTime: positionSec });
-        }
-        if (playing !== undefined) {
-          on.onPlaybackStateChanged({ isPlaying: playing });
-          on.onBuffer({ isBuffering: false });
-        }
-        if (ended) {
-          on.onEnd();
-        }
-        if (error) {
-          on.onError({ error: { errorString: error } });
-        }
-      },
-    ),
+    loadMedia(source.uri, source.startPosition / 1000, emitEvents),
   );
   useImperativeHandle(ref, () => ({
-    resume: () => media.change({ playing: true }),
-    pause: () => media.playing && media.change({ playing: false }),
-    seek: positionSec => media.change({ positionSec }),
+    resume: () => media.update({ playing: true }),
+    pause: () => media.playing && media.update({ playing: false }),
+    seek: positionSec => media.update({ positionSec }),
     setVolume: volume => Object.assign(media, { volume }),
   }));
-  useEffect(() => media.change({ playing: !paused }), [media, paused]);
+  useEffect(
+    () => media.update({ loaded: true, playing: !paused }),
+    [media, paused],
+  );
   return null;
 };
