@@ -15,6 +15,14 @@ const selectRows = (table: PgTable, rows: object[]): SQL => {
   return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(columns.join())})`;
 };
 
+export const insertRows = async <T extends PgTable>(
+  db: Database,
+  table: T,
+  rows: T['$inferSelect'][],
+): Promise<void> => {
+  await db.insert(table).select(selectRows(table, rows));
+};
+
 export const replaceRows = async <T extends PgTable>(
   db: Database,
   table: T,
@@ -22,7 +30,7 @@ export const replaceRows = async <T extends PgTable>(
   rows: T['$inferSelect'][],
 ): Promise<void> => {
   await db.delete(table).where(outgoing);
-  await db.insert(table).select(selectRows(table, rows));
+  await insertRows(db, table, rows);
 };
 
 export const upsertRows = async <T extends PgTable & { id: PgColumn }>(

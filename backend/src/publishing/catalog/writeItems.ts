@@ -1,6 +1,7 @@
 import type { RecordingKind } from '@remanso/core/model/catalog';
 import type { Language } from '@remanso/core/model/language';
 import type { ItemRecord } from '@remanso/core/validation/publishing';
+import { sql } from 'drizzle-orm';
 import { chunk, map } from 'lodash-es';
 import {
   bodies,
@@ -11,13 +12,25 @@ import {
   poseCues,
   recordings,
 } from '../../catalog/tables';
-import { isAnyOf, replaceRows, upsertRows } from '../../db/bulk';
+import { insertRows, isAnyOf, upsertRows } from '../../db/bulk';
 import type { Database } from '../../db/connect';
 import { defaultPosterKey } from '../media/defaultPosters';
 import { readingSeconds } from './articleHtml';
 import { EDITIONS, type Edition } from './editions';
 import type { MediaByKey } from './mediaFields';
 import { TAG_FIELDS } from './tags';
+
+const BATCH_SIZE = 250;
+
+/** The item id column of each child table of `contentItems`. */
+const ITEM_ID_COLUMNS = [
+  recordings.contentId,
+  captions.contentId,
+  bodies.contentId,
+  poseCues.contentId,
+  contentTerms.contentId,
+  courseLessons.courseId,
+];
 
 interface Writing {
   revision: number;
@@ -48,12 +61,11 @@ const itemRow = (
   revision,
 });
 
-const writeParts = async (
+const insertParts = async (
   tx: Database,
   items: ItemRecord[],
   media: MediaByKey,
 ): Promise<void> => {
-  const ids = map(items, 'id');
   /** The rows of one part, in each language that each item has it in. */
   const rowsOf = <Part extends Exclude<keyof Edition, 'language'>, Row>(
     part: Part,
@@ -70,39 +82,34 @@ const writeParts = async (
       }),
     );
 
-  await replaceRows(
+  await insertRows(
     tx,
     recordings,
-    isAnyOf(recordings.contentId, ids),
     rowsOf('media', mediaKey => {
       const { kind, durationSec } = media.get(mediaKey)!;
       return [{ mediaKey, kind: kind as RecordingKind, durationSec }];
     }),
   );
-  await replaceRows(
+  await insertRows(
     tx,
     captions,
-    isAnyOf(captions.contentId, ids),
     rowsOf('captions', mediaKey => [{ mediaKey }]),
   );
-  await replaceRows(
+  await insertRows(
     tx,
     bodies,
-    isAnyOf(bodies.contentId, ids),
     rowsOf('body', html => [{ html, readingSec: readingSeconds(html) }]),
   );
-  await replaceRows(
+  await insertRows(
     tx,
     poseCues,
-    isAnyOf(poseCues.contentId, ids),
     rowsOf('timeline', cues =>
       cues.map(({ pose, startSec }) => ({ poseId: pose, startSec })),
     ),
   );
-  await replaceRows(
+  await insertRows(
     tx,
     contentTerms,
-    isAnyOf(contentTerms.contentId, ids),
     items.flatMap(item =>
       TAG_FIELDS.flatMap(field => item[field]).map((termId, position) => ({
         contentId: item.id,
@@ -111,10 +118,9 @@ const writeParts = async (
       })),
     ),
   );
-  await replaceRows(
+  await insertRows(
     tx,
     courseLessons,
-    isAnyOf(courseLessons.courseId, ids),
     items.flatMap(({ id, lessons }) =>
       lessons.map((lessonId, position) => ({
         courseId: id,
@@ -125,12 +131,27 @@ const writeParts = async (
   );
 };
 
+/** Not batched: without statistics, PostgreSQL would scan each table once per batch. */
+const deleteParts = async (tx: Database, itemIds: string[]): Promise<void> => {
+  for (const column of ITEM_ID_COLUMNS) {
+    await tx.delete(column.table).where(isAnyOf(column, itemIds));
+  }
+};
+
+/** Every instance reads the new rows at once, before autovacuum would analyze them. */
+const updateStatistics = async (tx: Database): Promise<void> => {
+  await tx.execute(sql`analyze ${contentItems}`);
+  for (const column of ITEM_ID_COLUMNS) {
+    await tx.execute(sql`analyze ${column.table}`);
+  }
+};
+
 export const writeItems = async (
   tx: Database,
   items: ItemRecord[],
   writing: Writing,
 ): Promise<void> => {
-  const batches = chunk(items, 250);
+  const batches = chunk(items, BATCH_SIZE);
   // Every item goes in before any part, since a course may precede its lessons.
   for (const batch of batches) {
     await upsertRows(
@@ -139,7 +160,11 @@ export const writeItems = async (
       batch.map(item => itemRow(item, writing)),
     );
   }
+  await deleteParts(tx, map(items, 'id'));
   for (const batch of batches) {
-    await writeParts(tx, batch, writing.media);
+    await insertParts(tx, batch, writing.media);
+  }
+  if (items.length > BATCH_SIZE) {
+    await updateStatistics(tx);
   }
 };
