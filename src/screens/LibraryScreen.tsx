@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CertificateList } from '../components/certificates/CertificateList';
 import { Page, PillTabs, TabTitle } from '../components/common';
 import { PlaylistList } from '../components/library/PlaylistList';
@@ -11,6 +11,9 @@ import { PlaylistService } from '../services/library/PlaylistService';
 import { SPACE } from '../theme';
 
 const TABS = ['saved', 'playlists', 'history', 'certificates'] as const;
+
+/** Below this window width, the four pills fit on one line only with a narrower gutter. */
+const NARROW_WIDTH = 350;
 
 const LIST_BY_TAB = {
   saved: SavedList,
@@ -24,6 +27,7 @@ export const LibraryScreen: FC<TabProps<'Library'>> = ({
   route,
 }) => {
   const { t } = useWords();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   // A deep link can carry any string as `tab`.
   const activeTab = TABS.find(tab => tab === route.params?.tab) ?? 'saved';
   const ActiveList = LIST_BY_TAB[activeTab];
@@ -32,7 +36,7 @@ export const LibraryScreen: FC<TabProps<'Library'>> = ({
 
   return (
     <Page fixed header={<TabTitle title={t('common.tabs.library')} />}>
-      <View style={styles.tabs}>
+      <View style={[styles.tabs, isNarrow && styles.narrowTabs]}>
         <PillTabs
           options={TABS}
           value={activeTab}
@@ -47,4 +51,5 @@ export const LibraryScreen: FC<TabProps<'Library'>> = ({
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.chips },
+  narrowTabs: { paddingHorizontal: SPACE.chips },
 });

@@ -42,10 +42,8 @@ export const FitResult: FC<FitQuery> = wish => {
   }
 
   const count = wholeMinutes(plan.totalSec);
-  const name = t('home.fit.name', {
-    count,
-    benefit: t(`catalog.benefits.${wish.benefit}`),
-  });
+  const theme = t(`catalog.benefits.${wish.benefit}`);
+  const name = t('home.fit.name', { count, benefit: theme });
   return (
     <Section title={t('home.fit.plan', { count })}>
       {plan.parts.map(part => (
@@ -70,6 +68,18 @@ export const FitResult: FC<FitQuery> = wish => {
         label={t('home.fit.playAll')}
         onPress={() =>
           navigation.navigate(SCREENS.player, { id, queue, queueName: name })
+        }
+      />
+      <Button
+        kind="outline"
+        icon="playlist-plus"
+        label={t('library.saveAsPlaylist')}
+        onPress={() =>
+          navigation.navigate(SCREENS.newPlaylist, {
+            name,
+            theme,
+            itemIds: queue,
+          })
         }
       />
     </Section>

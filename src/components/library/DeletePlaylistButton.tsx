@@ -25,9 +25,13 @@ export const DeletePlaylistButton: FC<Props> = ({ playlist: { id, name } }) => {
 
   const handleConfirm = async (): Promise<void> => {
     const result = await deletePlaylist(id);
-    if (!result.error) {
+    if (result.error) {
+      return;
+    }
+    toast.confirm(t('library.deleted'));
+    // The user may have left the screen during a slow request.
+    if (navigation.isFocused()) {
       navigation.goBack();
-      toast.confirm(t('library.deleted'));
     }
   };
 

@@ -119,7 +119,7 @@ export const PlaylistItem: FC<Props> = ({
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   poster: {
-    width: '23%',
+    width: '27%',
     maxWidth: TEXT_HEIGHT,
     aspectRatio: 1,
     borderRadius: RADII.button,

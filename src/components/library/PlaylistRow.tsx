@@ -21,7 +21,6 @@ export const PlaylistRow: FC<Props> = ({ playlist, trailing, onPress }) => {
   const { recordingLanguage, formatDuration } = usePlaylistFormat();
   const durationSec = playlist.durationSec[recordingLanguage];
   const summary = compact([
-    theme,
     t('catalog.classes', { count: itemIds.length }),
     durationSec > 0 && formatDuration(durationSec),
   ]).join(' · ');
@@ -29,7 +28,7 @@ export const PlaylistRow: FC<Props> = ({ playlist, trailing, onPress }) => {
   return (
     <ListRow
       title={name}
-      line={summary}
+      line={compact([theme, summary]).join('\n')}
       leading={
         <Poster url={posterUrl} style={styles.poster}>
           {posterUrl === null && (

@@ -1,8 +1,20 @@
-import { useState, type FC, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type FC,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useDragToReorder } from '../../hooks/library/useDragToReorder';
 import { SortableRow } from './SortableRow';
+
+const INITIAL_ROW_COUNT = 8;
 
 interface Props {
   ids: string[];
@@ -22,14 +34,21 @@ export const SortableList: FC<Props> = ({
   onMove,
 }) => {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
   const [headerHeight, setHeaderHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  // The first render covers the viewport; a background render adds the other rows.
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const drag = useDragToReorder({
     ids,
     rowHeight,
     headerHeight,
     viewportHeight,
     scrollRef,
+    scrollOffset,
     onMove,
   });
 
@@ -37,6 +56,7 @@ export const SortableList: FC<Props> = ({
     <Animated.ScrollView
       ref={scrollRef}
       scrollEnabled={!drag.isDragging}
+      onScroll={handleScroll}
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
     >
       <View
@@ -45,7 +65,7 @@ export const SortableList: FC<Props> = ({
         {header}
       </View>
       <View role="list" style={{ height: ids.length * rowHeight }}>
-        {ids.map((id, index) => (
+        {ids.slice(0, rowLimit).map((id, index) => (
           <SortableRow
             key={id}
             id={id}

@@ -36,14 +36,8 @@ export const SortableRow: FC<Props> = ({
 }) => {
   const styles = useStyles();
   const { brand: draggedBorderColor, card: restingBorderColor } = useColors();
-  const {
-    draggedId,
-    translationY,
-    draggedTop,
-    previewIds,
-    startDrag,
-    endDrag,
-  } = drag;
+  const { draggedId, draggedTop, previewIds, startDrag, moveDrag, endDrag } =
+    drag;
 
   const panGesture = usePanGesture({
     // Below the scroll view's touch slop, so the handle wins the gesture.
@@ -55,12 +49,12 @@ export const SortableRow: FC<Props> = ({
     },
     onUpdate: event => {
       if (draggedId.get() === id) {
-        translationY.set(event.translationY);
+        moveDrag(event.translationY);
       }
     },
     onDeactivate: event => {
       if (draggedId.get() === id) {
-        endDrag(event.canceled);
+        endDrag(id, event.canceled);
       }
     },
   });

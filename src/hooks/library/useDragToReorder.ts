@@ -3,12 +3,9 @@ import type Animated from 'react-native-reanimated';
 import {
   clamp,
   scrollTo,
-  useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -23,6 +20,7 @@ interface Options {
   headerHeight: number;
   viewportHeight: number;
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
   onMove: (id: string, index: number) => void;
 }
 
@@ -30,14 +28,13 @@ interface Options {
 export interface DragController {
   isDragging: boolean;
   draggedId: SharedValue<string | null>;
-  /** The gesture's vertical translation. */
-  translationY: SharedValue<number>;
   /** The dragged row's offset from the first row. */
-  draggedTop: DerivedValue<number>;
-  /** The order that a drop would produce. */
-  previewIds: DerivedValue<string[]>;
+  draggedTop: SharedValue<number>;
+  /** The displayed order. It runs ahead of `ids` during a drag and just after a drop. */
+  previewIds: SharedValue<string[]>;
   startDrag: (id: string) => void;
-  endDrag: (canceled: boolean) => void;
+  moveDrag: (translationY: number) => void;
+  endDrag: (id: string, canceled: boolean) => void;
 }
 
 export const useDragToReorder = ({
@@ -46,12 +43,12 @@ export const useDragToReorder = ({
   headerHeight,
   viewportHeight,
   scrollRef,
+  scrollOffset,
   onMove,
 }: Options): DragController => {
   const [isDragging, setIsDragging] = useState(false);
-  const scrollOffset = useScrollOffset(scrollRef);
-  // Holds the dropped order until `ids` catches up, so that rows do not jump back.
-  const orderedIds = useSharedValue(ids);
+  const previewIds = useSharedValue(ids);
+  const draggedTop = useSharedValue(0);
   const draggedId = useSharedValue<string | null>(null);
   const startTop = useSharedValue(0);
   const startScrollOffset = useSharedValue(0);
@@ -59,24 +56,25 @@ export const useDragToReorder = ({
   const autoScrollDistance = useSharedValue(0);
   const lastRowTop = (ids.length - 1) * rowHeight;
 
-  const draggedTop = useDerivedValue(() =>
-    clamp(
+  const updateDraggedRow = (): void => {
+    'worklet';
+    const id = draggedId.get();
+    if (id === null) {
+      return;
+    }
+    const top = clamp(
       startTop.get() + translationY.get() + autoScrollDistance.get(),
       0,
       lastRowTop,
-    ),
-  );
-  const targetIndex = useDerivedValue(() =>
-    Math.round(draggedTop.get() / rowHeight),
-  );
-  const previewIds = useDerivedValue(() => {
-    const id = draggedId.get();
-    const reorderedIds = orderedIds.get().filter(otherId => otherId !== id);
-    if (id !== null) {
-      reorderedIds.splice(targetIndex.get(), 0, id);
+    );
+    const index = Math.round(top / rowHeight);
+    draggedTop.set(top);
+    if (previewIds.get()[index] !== id) {
+      const reorderedIds = previewIds.get().filter(otherId => otherId !== id);
+      reorderedIds.splice(index, 0, id);
+      previewIds.set(reorderedIds);
     }
-    return reorderedIds;
-  });
+  };
 
   const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
     const topInViewport =
@@ -103,27 +101,40 @@ export const useDragToReorder = ({
     );
     autoScrollDistance.set(offset - startScrollOffset.get());
     scrollTo(scrollRef, 0, offset, false);
+    updateDraggedRow();
   }, false);
 
-  useEffect(() => orderedIds.set(ids), [orderedIds, ids]);
-  useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
+  useEffect(() => {
+    previewIds.set(ids);
+  }, [previewIds, ids]);
+
+  useEffect(() => {
+    autoScroll.setActive(isDragging);
+  }, [autoScroll, isDragging]);
 
   const startDrag = (id: string): void => {
     'worklet';
-    startTop.set(orderedIds.get().indexOf(id) * rowHeight);
+    startTop.set(previewIds.get().indexOf(id) * rowHeight);
     startScrollOffset.set(scrollOffset.get());
     translationY.set(0);
     autoScrollDistance.set(0);
     draggedId.set(id);
+    updateDraggedRow();
     scheduleOnRN(setIsDragging, true);
   };
 
-  const endDrag = (canceled: boolean): void => {
+  const moveDrag = (gestureTranslationY: number): void => {
     'worklet';
-    const id = draggedId.get();
-    const index = targetIndex.get();
-    if (id !== null && !canceled && index !== orderedIds.get().indexOf(id)) {
-      orderedIds.set(previewIds.get());
+    translationY.set(gestureTranslationY);
+    updateDraggedRow();
+  };
+
+  const endDrag = (id: string, canceled: boolean): void => {
+    'worklet';
+    const index = previewIds.get().indexOf(id);
+    if (canceled) {
+      previewIds.set(ids);
+    } else if (index !== ids.indexOf(id)) {
       scheduleOnRN(onMove, id, index);
     }
     draggedId.set(null);
@@ -133,10 +144,10 @@ export const useDragToReorder = ({
   return {
     isDragging,
     draggedId,
-    translationY,
     draggedTop,
     previewIds,
     startDrag,
+    moveDrag,
     endDrag,
   };
 };

@@ -14,7 +14,7 @@ const en = {
   noPlaylistsLine:
     'Gather classes around a theme or a pose, and play them in one go.',
   noItems: 'No classes yet',
-  noItemsLine: 'Mix yoga, breathwork and meditation in any order.',
+  noItemsLine: 'Mix yoga, breathwork and meditation.',
   newPlaylist: 'New playlist',
   editPlaylist: 'Edit playlist',
   saveAsPlaylist: 'Save as playlist',
@@ -73,8 +73,7 @@ const es: typeof en = {
   noPlaylistsLine:
     'Reúne clases en torno a un tema o una postura y reprodúcelas seguidas.',
   noItems: 'Aún no hay clases',
-  noItemsLine:
-    'Combina yoga, respiración y meditación en el orden que quieras.',
+  noItemsLine: 'Combina yoga, respiración y meditación.',
   newPlaylist: 'Nueva lista',
   editPlaylist: 'Editar lista',
   saveAsPlaylist: 'Guardar como lista',
