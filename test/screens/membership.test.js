@@ -16,8 +16,9 @@ const renderPaywall = (storeModule, routes) =>
     device: { billing: createFakeBilling(storeModule) },
   });
 
-const pressButton = async label =>
+const pressButton = async label => {
   fireEvent.press(await screen.findByLabelText(label));
+};
 
 beforeEach(() => {
   Linking.openURL.mockResolvedValue();
