@@ -15,7 +15,7 @@ export type Host = Omit<Extra, 'http'>;
 export interface OpenedStore {
   userId: string | null;
   store: AppStore;
-  close?(): void;
+  close(): void;
   discardStored?(erase: boolean): Promise<void>;
 }
 
@@ -33,10 +33,15 @@ const createStore = (extraArgument: Extra): AppStore =>
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
 
-export const openVisitorStore = (host: Host): OpenedStore => ({
-  userId: null,
-  store: createStore({ ...host, http: createHttp(host.device.apiUrl) }),
-});
+export const openVisitorStore = (host: Host): OpenedStore => {
+  const store = createStore({ ...host, http: createHttp(host.device.apiUrl) });
+  return {
+    userId: null,
+    store,
+    // Cancels the cache's removal timers, which would keep the store in memory.
+    close: () => store.dispatch(api.util.resetApiState()),
+  };
+};
 
 /** Each account has a store and a client of its own, so nothing passes between two. */
 export const openAccountStore = async (

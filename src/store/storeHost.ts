@@ -28,7 +28,7 @@ export const createStoreHost = (device: Device): StoreHost => {
   let notify = (): void => {};
 
   const show = (next: OpenedStore): void => {
-    opened?.close?.();
+    opened?.close();
     opened = next;
     device.crashes.identify(next.userId);
     notify();
@@ -69,7 +69,7 @@ export const createStoreHost = (device: Device): StoreHost => {
         .getItem(SIGNED_IN_KEY)
         .then(id => (id ? openAccountStore(id, host) : openVisitorStore(host)))
         .then(show);
-      return () => opened?.close?.();
+      return () => opened?.close();
     },
   };
 };

@@ -1,4 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { renderApp } from '../support/renderApp';
 import { memoryVault } from '../support/testDevice';
 
@@ -29,6 +35,9 @@ const renderSignIn = async ({ methods, handlers = {}, device } = {}) => {
 };
 
 describe('sign-in', () => {
+  // A toast's auto-hide timer survives unmounting and would outlive the test run.
+  afterEach(() => act(hideMessage));
+
   test('offers only the configured methods', async () => {
     await renderSignIn({ methods: { providers: { google: CLIENT } } });
     expect(await screen.findByText('Continue with Google')).toBeVisible();
