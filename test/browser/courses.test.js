@@ -1,5 +1,12 @@
 import { SHOWCASE } from '../../dev/sample/showcase';
-import { editor, expect, openAs, signUp, test } from '../support/browser.js';
+import {
+  editor,
+  expect,
+  getButton,
+  openAs,
+  signUp,
+  test,
+} from '../support/browser.js';
 import {
   certificatesOf,
   enrollIn,
@@ -25,8 +32,6 @@ const {
 } = SHOWCASE;
 
 const DAY_MS = 86_400_000;
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 const getLessonRow = (page, { title }) =>
   page

@@ -1,7 +1,7 @@
 import type { ContentCard, ContentItem } from '@remanso/core/model/catalog';
 import { isLocked } from '@remanso/core/rules/access';
 import { firstUnfinished } from '@remanso/core/rules/courses';
-import type { FC } from 'react';
+import { useDeferredValue, type FC } from 'react';
 import { useLessonLabels } from '../../hooks/learning/useLessonLabels';
 import { useEnroll } from '../../hooks/learning/useEnroll';
 import { useOpenLesson } from '../../hooks/learning/useOpenLesson';
@@ -9,6 +9,8 @@ import { useStanding } from '../../hooks/learning/useStanding';
 import { useIsMember } from '../../hooks/useAccount';
 import { Card, Section } from '../common';
 import { LessonRow } from './LessonRow';
+
+const INITIAL_ROW_COUNT = 20;
 
 interface Props {
   course: ContentItem;
@@ -22,6 +24,11 @@ export const LessonList: FC<Props> = ({ course }) => {
   const { enrollInCourse } = useEnroll(course.id);
   const locked = isLocked(course, useIsMember());
   const openLesson = useOpenLesson();
+  // Defers the remaining rows, so that a long course does not block the first paint.
+  const lessons = useDeferredValue(
+    course.lessons,
+    course.lessons.slice(0, INITIAL_ROW_COUNT),
+  );
 
   const handleLessonPress = (lesson: ContentCard): void => {
     // Implicit enrollment puts the docuseries in Continue Learning.
@@ -34,7 +41,7 @@ export const LessonList: FC<Props> = ({ course }) => {
   return (
     <Section title={listTitle}>
       <Card rows>
-        {course.lessons.map((lesson, index) => (
+        {lessons.map((lesson, index) => (
           <LessonRow
             key={lesson.id}
             lesson={lesson}
