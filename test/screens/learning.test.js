@@ -39,7 +39,9 @@ test('a failed certificate save shows an error and can be retried', async () => 
 
   fireEvent.press(await screen.findByLabelText('Save image'));
 
-  expect(await screen.findByText(/could not be made/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Check your phone’s storage/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Save image')).toBeEnabled();
 });
 
