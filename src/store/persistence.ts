@@ -15,6 +15,8 @@ export interface StoredPart<T = unknown> {
   /** Without it, each change is written at once, with no timer. */
   writeEveryMs?: number;
   select(state: RootState): T;
+  /** A change between two equal values is not written. */
+  isEqual?(previous: T, next: T): boolean;
   trim?(value: T): T;
   restore(value: T): UnknownAction;
 }
@@ -81,6 +83,7 @@ export const createPersistence = (
       store,
       part.select,
       part.writeEveryMs ? writeSoon : write,
+      part.isEqual,
     );
     return () => {
       stop();

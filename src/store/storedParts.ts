@@ -1,5 +1,5 @@
 import { storedAccount } from './account/storedAccount';
-import { storedAnswers, storedCards } from './catalog/storedCatalog';
+import { storedCards, storedLists, storedPages } from './catalog/storedCatalog';
 import { storedSearches } from './explore/exploreSlice';
 import type { StoredPart } from './persistence';
 import { storedCaptions } from './player/storedCaptions';
@@ -9,7 +9,8 @@ import { storedUpdates } from './updates/storedUpdates';
 
 export const STORED_PARTS: StoredPart[] = [
   storedAccount,
-  storedAnswers,
+  storedLists,
+  storedPages,
   storedCards,
   storedCaptions,
   storedSearches,

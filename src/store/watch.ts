@@ -1,17 +1,18 @@
 import type { AppStore, RootState } from './types';
 
-/** Calls back each time the selected value changes. Returns the way to stop. */
+/** Calls `onChange` each time the selected value changes. Returns the unsubscribe function. */
 export const watch = <T>(
   store: AppStore,
   select: (state: RootState) => T,
   onChange: (value: T) => void,
+  isEqual?: (previous: T, next: T) => boolean,
 ): (() => void) => {
-  let last = select(store.getState());
+  let current = select(store.getState());
   return store.subscribe(() => {
-    const value = select(store.getState());
-    if (value !== last) {
-      last = value;
-      onChange(value);
+    const previous = current;
+    current = select(store.getState());
+    if (current !== previous && !isEqual?.(previous, current)) {
+      onChange(current);
     }
   });
 };

@@ -52,11 +52,11 @@ test('the app opens offline on its cached Home, search results and Detail', asyn
     await openTab(page, 'Explore');
     await page.getByPlaceholder('Pose, style or teacher').fill(VIDEO.title);
     await page.keyboard.press('Enter');
-    await getButton(page, VIDEO.title).first().click();
+    await getButton(page, `${VIDEO.title} Vinyasa`).click();
   };
   await openAs(page, member);
   await openFromSearch();
-  await waitForStoredText(page, member, 'answers', item.description.en);
+  await waitForStoredText(page, member, 'pages', item.description.en);
 
   await goOffline(page);
   await page.goto('/home');
@@ -67,6 +67,32 @@ test('the app opens offline on its cached Home, search results and Detail', asyn
   ).toContainText('min');
   await openFromSearch();
   await expect(page.getByText(item.description.en)).toBeVisible();
+});
+
+test('Library opens offline even if it was never opened online', async ({
+  page,
+}) => {
+  const member = await signUp();
+  await member.post('/playlists', { name: 'Slow Sundays' });
+  await member.post('/practice/sync', {
+    saves: [
+      {
+        contentId: 'long-practice',
+        saved: true,
+        updatedAt: new Date().toISOString(),
+      },
+    ],
+  });
+  await openAs(page, member);
+  await waitForStoredText(page, member, 'lists', 'Slow Sundays');
+  await waitForStoredText(page, member, 'cards', 'long-practice');
+
+  await goOffline(page);
+  await page.goto('/library');
+
+  await expect(getButton(page, 'The Long Way Home')).toBeVisible();
+  await openTab(page, 'Playlists');
+  await expect(page.getByText('Slow Sundays')).toBeVisible();
 });
 
 test('a session, a save and a goal made offline survive a reload and sync on reconnect', async ({
@@ -150,7 +176,7 @@ test("a signed-out account's queue waits for that account", async ({
 test('the queue syncs even if every cache is corrupt', async ({ page }) => {
   const member = await signUp();
   await queueSave(page, member);
-  await waitForStoredText(page, member, 'answers', VIDEO.id);
+  await waitForStoredText(page, member, 'pages', VIDEO.id);
   await terminateApp(page);
   const caches = omit(await readStorage(page, member.id), 'practice/queue');
   await writeStorage(

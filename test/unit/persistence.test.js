@@ -32,6 +32,7 @@ const storage = createAsyncStorage('in-memory');
 /** Simulates a launch: a new store, restored from storage, that persists its changes. */
 const launchStore = async () => {
   const store = createTestStore({
+    http: { request: async () => ({ data: { items: [] } }) },
     device: { clock: { now: () => Date.parse(NOW) } },
   });
   const onError = vi.fn();
@@ -120,6 +121,25 @@ describe('the cache', () => {
     expect(cachedIds.sort()).toEqual(
       range(21, 30).map(index => `item-${index}`),
     );
+  });
+
+  test('is not rewritten when a refetch returns the same response', async () => {
+    vi.useFakeTimers();
+    const { store } = await launchStore();
+    const fetchAndReadStorage = async () => {
+      await store.dispatch(
+        CatalogService.endpoints.teachers.initiate(undefined, {
+          forceRefetch: true,
+        }),
+      );
+      await vi.advanceTimersByTimeAsync(5000);
+      return storage.getItem(`${USER_ID}/lists`);
+    };
+
+    const firstJson = await fetchAndReadStorage();
+
+    expect(firstJson).toContain('fulfilledTimeStamp');
+    expect(await fetchAndReadStorage()).toBe(firstJson);
   });
 
   test('evicts the oldest cards beyond 800', () => {

@@ -1,57 +1,83 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
+import mapValues from 'lodash/mapValues';
 import orderBy from 'lodash/orderBy';
+import pickBy from 'lodash/pickBy';
+import { shallowEqual } from 'react-redux';
 import { cacheRestored, type ApiCache } from '../../services/api';
-import { storedPart } from '../persistence';
+import { storedPart, type StoredPart } from '../persistence';
+import type { RootState } from '../types';
 import { cardsRestored } from './cardsSlice';
 
 // Android cannot read back a value of more than about 2 MB.
-const MAX_ANSWERS_LENGTH = 1_000_000;
+const MAX_JSON_LENGTH = 1_000_000;
 const WRITE_EVERY_MS = 2000;
 
-type Answers = ApiCache['queries'];
+type Queries = ApiCache['queries'];
 
-/** The answers that fit: those that take no argument, then the newest. */
-const trimAnswers = (answers: Answers): Answers => {
-  const kept: Answers = {};
-  let room = MAX_ANSWERS_LENGTH;
+/** Keeps the newest entries that fit in MAX_JSON_LENGTH. */
+const trimQueries = (queries: Queries): Queries => {
+  const trimmed: Queries = {};
+  let remainingLength = MAX_JSON_LENGTH;
   const entries = orderBy(
-    Object.entries(answers),
-    [
-      ([, entry]) => entry?.originalArgs === undefined,
-      ([, entry]) => entry?.fulfilledTimeStamp,
-    ],
-    ['desc', 'desc'],
+    Object.entries(queries),
+    ([, entry]) => entry?.fulfilledTimeStamp,
+    'desc',
   );
   for (const [key, entry] of entries) {
-    const length =
-      entry?.data === undefined ? Infinity : JSON.stringify(entry).length;
-    if (length <= room) {
-      room -= length;
-      // An answer is still good when its refetch is under way or has failed.
-      kept[key] = {
+    const { length } = JSON.stringify(entry);
+    if (length <= remainingLength) {
+      remainingLength -= length;
+      // `data` stays valid while a refetch is pending, and after one fails.
+      trimmed[key] = {
         ...entry,
         status: QueryStatus.fulfilled,
         error: undefined,
-      } as Answers[string];
+      } as Queries[string];
     }
   }
-  return kept;
+  return trimmed;
 };
 
-export const storedAnswers = storedPart({
-  name: 'answers',
-  version: 1,
-  kind: 'cache',
-  writeEveryMs: WRITE_EVERY_MS,
-  select: (state): Answers => state.api.queries,
-  trim: trimAnswers,
-  restore: queries =>
-    cacheRestored({
-      queries,
-      mutations: {},
-      provided: { tags: {}, keys: {} },
-    } as ApiCache),
-});
+const createQueriesPart = (
+  name: string,
+  matchesArgs: (args: unknown) => boolean,
+): StoredPart =>
+  storedPart<Queries>({
+    name,
+    version: 1,
+    kind: 'cache',
+    writeEveryMs: WRITE_EVERY_MS,
+    select: createSelector(
+      (state: RootState) => state.api.queries,
+      queries =>
+        pickBy(
+          queries,
+          entry => entry?.data !== undefined && matchesArgs(entry.originalArgs),
+        ),
+    ),
+    // RTK Query keeps the `data` reference when a refetch returns an equal response.
+    isEqual: (previous, next) =>
+      shallowEqual(mapValues(previous, 'data'), mapValues(next, 'data')),
+    trim: trimQueries,
+    restore: queries =>
+      cacheRestored({
+        queries,
+        mutations: {},
+        provided: { tags: {}, keys: {} },
+      } as ApiCache),
+  });
+
+/** Queries without an argument, such as the playlists. Browsing neither evicts nor rewrites them. */
+export const storedLists = createQueriesPart(
+  'lists',
+  args => args === undefined,
+);
+
+export const storedPages = createQueriesPart(
+  'pages',
+  args => args !== undefined,
+);
 
 export const storedCards = storedPart({
   name: 'cards',

@@ -5,7 +5,7 @@ import { errorCode } from '../../services/http/RequestError';
 import { PracticeService } from '../../services/practice/PracticeService';
 import { cardsReceived } from '../catalog/cardsSlice';
 import type { AppThunk, RootState } from '../types';
-import { cacheListCards } from './cacheListCards';
+import { cacheLibrary } from './cacheLibrary';
 import { sizeOf } from './layers';
 import {
   batchAnswered,
@@ -49,7 +49,7 @@ const pullChanges: SyncRequest = async (dispatch, getState) => {
   ).unwrap();
   dispatch(cardsReceived(changes.cards));
   dispatch(changesPulled(changes));
-  dispatch(cacheListCards());
+  dispatch(cacheLibrary());
   return changes.now;
 };
 

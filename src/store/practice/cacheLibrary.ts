@@ -3,6 +3,7 @@ import { newestFirst } from '@remanso/core/rules/practice';
 import chunk from 'lodash/chunk';
 import union from 'lodash/union';
 import { CatalogService } from '../../services/catalog/CatalogService';
+import { PlaylistService } from '../../services/library/PlaylistService';
 import { cardsRetained, selectCard } from '../catalog/cardsSlice';
 import type { AppThunk, RootState } from '../types';
 import { selectSavedIds, selectSessions, selectUnfinished } from './selectors';
@@ -23,8 +24,8 @@ const selectListCardIds = (state: RootState): string[] => {
   );
 };
 
-/** Makes Home and Library usable offline: fetches their missing cards, and protects the cached ones from eviction. */
-export const cacheListCards = (): AppThunk => (dispatch, getState) => {
+/** Fetches the missing cards, and protects the cached ones from eviction. */
+const cacheListCards: AppThunk = (dispatch, getState) => {
   const ids = selectListCardIds(getState());
   dispatch(cardsRetained(ids));
   const missingIds = ids.filter(id => !selectCard(getState(), id));
@@ -32,4 +33,18 @@ export const cacheListCards = (): AppThunk => (dispatch, getState) => {
     const request = dispatch(CatalogService.endpoints.cards.initiate(batch));
     request.then(request.unsubscribe);
   }
+};
+
+/** Fetches the playlists only if none are cached. The Library screen refreshes them. */
+const cachePlaylists: AppThunk = (dispatch, getState) => {
+  const { playlists } = PlaylistService.endpoints;
+  if (playlists.select()(getState()).data === undefined) {
+    dispatch(playlists.initiate(undefined, { subscribe: false }));
+  }
+};
+
+/** Makes Library usable offline even if it was never opened online. */
+export const cacheLibrary = (): AppThunk => dispatch => {
+  dispatch(cacheListCards);
+  dispatch(cachePlaylists);
 };
