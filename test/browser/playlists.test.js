@@ -178,8 +178,10 @@ test('an offline drag is rolled back with a message', async ({ page }) => {
   const draggedRow = page
     .getByRole('listitem')
     .filter({ hasText: DEEP_REST.title });
-  const initialBox = await draggedRow.boundingBox();
   await goOffline(page);
+  // The offline banner shifts the rows down.
+  await expect(page.getByRole('status').first()).toContainText('Offline');
+  const initialBox = await draggedRow.boundingBox();
 
   await dragHandleTo(page, 1, initialBox.y - initialBox.height);
   await page.mouse.up();
@@ -246,7 +248,7 @@ test('a cached playlist opens offline after a restart', async ({ page }) => {
   await expect
     .poll(() => readStorage(page, member.id))
     .toMatchObject({
-      answers: expect.stringContaining('"name":"Evening"'),
+      lists: expect.stringContaining('"name":"Evening"'),
       cards: expect.stringContaining(DEEP_REST.title),
     });
 
