@@ -64,7 +64,7 @@ const ANNOUNCEMENTS: Announcement[] = [
     title: ['Jump straight to a pose', 'Salta directamente a una postura'],
     body: [
       'Every video class now lists its poses. Tap one to play from there; these Iyengar classes are a good place to try it.',
-      'Todas las clases en vídeo muestran ya sus posturas. Toca una para empezar desde ahí; estas clases de Iyengar son ideales para probarlo.',
+      'Todas las clases en video muestran ya sus posturas. Toca una para empezar desde ahí; estas clases de Iyengar son ideales para probarlo.',
     ],
     style: 'iyengar',
     teacherIds: [],

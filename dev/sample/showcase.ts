@@ -12,7 +12,7 @@ export const SHOWCASE = {
   },
   englishOnlyFlow: {
     id: 'english-only-flow',
-    title: 'Harbour Light Flow',
+    title: 'Harbor Light Flow',
   },
   hlsFlow: {
     id: 'hls-flow',

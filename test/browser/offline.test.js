@@ -26,7 +26,7 @@ import { signInByCode } from '../support/signInSteps.js';
 
 const VIDEO = { id: 'sunrise-standing-flow', title: 'Sunrise Standing Flow' };
 const SYNC_URL = '**/api/practice/sync';
-const OFFLINE_BANNER = 'Offline. Showing what is on this phone.';
+const OFFLINE_BANNER = 'Offline. Showing what’s on this device.';
 
 const fetchPractice = async member => (await member.get('/practice')).body;
 
@@ -218,7 +218,7 @@ test('the stored format of version 1.0 opens offline, and its queue syncs', asyn
   );
   await openTab(page, 'Library');
   await expect(getButton(page, VIDEO.title)).toBeVisible();
-  await getButton(page, 'Harbour Light Flow').click();
+  await getButton(page, 'Harbor Light Flow').click();
   await expect(page.getByText('Poses in this class')).toBeVisible();
 
   await goOnline(page);

@@ -124,7 +124,7 @@ test('a deletion that cannot reach the backend shows an error', async ({
 
 test('deletion on the public page signs the app out', async ({ page }) => {
   await page.goto('/api/delete-account');
-  await page.getByLabel('E-mail address').fill(member.email);
+  await page.getByLabel('Email address').fill(member.email);
   await pressButton(page, 'Send me a code');
   const codeField = page.getByLabel('Six-digit code');
   await codeField.waitFor();

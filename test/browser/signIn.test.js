@@ -60,7 +60,7 @@ test('the Welcome carousel scrolls to a selected benefit', async ({ page }) => {
 
 test('Welcome and sign-in have no WCAG violations', async ({ page }) => {
   await page.goto('/welcome');
-  await getHeading(page, 'Wake up energised').waitFor();
+  await getHeading(page, 'Wake up energized').waitFor();
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await pressButton(page, 'Sign in');
   await page.getByLabel('Continue with Google').waitFor();
@@ -91,7 +91,7 @@ test('an unverified Google address is linked after an e-mailed code', async ({
   await page.goto('/welcome');
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Continue with Google');
-  await expect(page.getByLabel('E-mail address')).toHaveValue(email);
+  await expect(page.getByLabel('Email address')).toHaveValue(email);
   await pressButton(page, 'Send code');
   await getHeading(page, 'Check your inbox').waitFor();
   await page.getByLabel('Six-digit code').fill(await codeSentTo(nobody, email));
@@ -109,14 +109,14 @@ test('a request with no response times out and keeps the typed address', async (
   const email = createEmailAddress();
   await page.route('**/auth/email-code', () => {});
   await page.goto('/sign-in');
-  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Email address').fill(email);
   await pressButton(page, 'Send code');
 
   await expect(page.getByRole('alert')).toContainText(
     'This needs a connection',
     { timeout: 60_000 },
   );
-  await expect(page.getByLabel('E-mail address')).toHaveValue(email);
+  await expect(page.getByLabel('Email address')).toHaveValue(email);
 });
 
 test('an expired access token is refreshed without a sign-out', async ({

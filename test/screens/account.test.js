@@ -47,7 +47,7 @@ describe('sign-in', () => {
 
   test('shows an error beside an invalid address', async () => {
     await renderSignIn();
-    await fillField('E-mail address', 'ana@remanso');
+    await fillField('Email address', 'ana@remanso');
     await pressButton('Send code');
     expect(await screen.findByText(/Enter an address such as/)).toBeVisible();
   });
@@ -60,7 +60,7 @@ describe('sign-in', () => {
         }),
       },
     });
-    await fillField('E-mail address', 'ana@remanso.test');
+    await fillField('Email address', 'ana@remanso.test');
     await pressButton('Send code');
     expect(await screen.findByText(/Try again in 42 minutes/)).toBeVisible();
   });
@@ -74,7 +74,7 @@ describe('sign-in', () => {
         }),
       },
     });
-    await fillField('E-mail address', 'ana@remanso.test');
+    await fillField('Email address', 'ana@remanso.test');
     await pressButton('Text me the code');
     expect(await screen.findByText('Check your inbox')).toBeVisible();
   });

@@ -7,7 +7,7 @@ export const pressButton = (page, name) =>
 /** From Welcome, through the e-mailed code. */
 export const signInByCode = async (page, email, entry = 'Start free trial') => {
   await pressButton(page, entry);
-  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Email address').fill(email);
   await pressButton(page, 'Send code');
   const field = page.getByLabel('Six-digit code');
   await field.waitFor();

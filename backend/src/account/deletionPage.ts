@@ -10,7 +10,7 @@ const en = {
     'Deleting an account does not cancel its subscription. Cancel that in the store where you bought it.',
   retention:
     'We keep only the store’s record of a purchase, with no link to you.',
-  email: 'E-mail address',
+  email: 'Email address',
   send: 'Send me a code',
   sent: 'We sent a six-digit code to',
   code: 'Six-digit code',

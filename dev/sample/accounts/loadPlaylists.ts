@@ -26,7 +26,7 @@ const MORNING: PlaylistTemplate = {
 };
 
 const HIPS: PlaylistTemplate = {
-  name: 'Working towards pigeon',
+  name: 'Working toward pigeon',
   theme: 'Hips',
   poseTags: ['eka-pada-rajakapotasana', 'balasana'],
   types: ['practice', 'practice', 'practice', 'practice', 'practice'],

@@ -61,7 +61,7 @@ const aboutStyle = (style: PracticeStyleId): ArticleSubject => {
     ]),
     tryThis: fill(
       [
-        'Three poses give the flavour: {poses}.',
+        'Three poses give the flavor: {poses}.',
         'Tres posturas para hacerte una idea: {poses}.',
       ],
       { poses: listed(pictures.map(pose => midSentence(nameOf(pose)))) },

@@ -121,7 +121,7 @@ const ARTICLES = [
     body: joined(
       [
         element('p', [
-          'A home practice needs two square metres and a reason to return. Here is what students who kept theirs for years have in common.',
+          'A home practice needs two square meters and a reason to return. Here is what students who kept theirs for years have in common.',
           'Para practicar en casa bastan dos metros cuadrados y un motivo para volver. Esto es lo que comparten quienes llevan años haciéndolo.',
         ]),
         ...ANGLES.filter(({ topics }) => !topics.includes('teaching')).map(

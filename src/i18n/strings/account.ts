@@ -9,7 +9,7 @@ const en = {
         'Your account was deleted. If you have a subscription, cancel it in the store.',
     },
     energy: {
-      title: 'Wake up energised',
+      title: 'Wake up energized',
       line: 'Thousands of classes with expert teachers, from 3 to 90 minutes.',
     },
     calm: {
@@ -28,14 +28,14 @@ const en = {
   signIn: {
     trial: {
       title: 'Create your account',
-      line: 'No password. We’ll e-mail you a code.',
+      line: 'No password. We’ll email you a code.',
     },
     back: {
       title: 'Welcome back',
-      line: 'We’ll e-mail you a code to sign in.',
+      line: 'We’ll email you a code to sign in.',
     },
     link: {
-      title: 'Confirm your e-mail',
+      title: 'Confirm your email',
       line: 'Just this once, we’ll send a code to check that the address is yours.',
     },
     sent: {
@@ -48,7 +48,7 @@ const en = {
         line: 'If your account has a phone number, we texted it the code. We also sent it to {{email}}.',
       },
     },
-    email: 'E-mail address',
+    email: 'Email address',
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an address such as name@example.com.',
     textIt: 'Text me the code',
@@ -106,7 +106,7 @@ const en = {
     chosen_one: '{{count}} chosen',
     chosen_other: '{{count}} chosen',
     download: 'Download my data',
-    downloadLine: 'All that we hold about you, in one file',
+    downloadLine: 'Everything we store about you, in one file',
     downloading: 'Preparing your file…',
     signOut: 'Sign out',
   },
@@ -143,8 +143,8 @@ const en = {
     address_refused: 'We can’t deliver to that address. Check it for typos.',
     code_not_sent: 'We couldn’t send the code. Try again in a moment.',
     identity_refused:
-      'That sign-in didn’t go through. Try again, or use your e-mail.',
-    email_proof_needed: 'Confirm your e-mail address to go on.',
+      'That sign-in didn’t go through. Try again, or use your email.',
+    email_proof_needed: 'Confirm your email address to continue.',
     account_deleted: 'This account was deleted.',
   },
 };
@@ -155,7 +155,7 @@ const es: typeof en = {
     trial: 'Empezar la prueba gratis',
     signedOut: {
       expired:
-        'Tu sesión se cerró. Vuelve a entrar para seguir donde lo dejaste.',
+        'Tu sesión se cerró. Vuelve a iniciarla para seguir donde lo dejaste.',
       deleted:
         'Tu cuenta se eliminó. Si tienes una suscripción, cancélala en la tienda.',
     },
@@ -183,7 +183,7 @@ const es: typeof en = {
     },
     back: {
       title: 'Hola de nuevo',
-      line: 'Te enviamos un código para entrar.',
+      line: 'Te enviamos un código para iniciar sesión.',
     },
     link: {
       title: 'Confirma tu correo',
@@ -265,7 +265,7 @@ const es: typeof en = {
     title: 'Teléfono',
     none: 'Recibe tus códigos por SMS',
     why: 'Con un número confirmado, también puedes recibir por SMS el código para iniciar sesión.',
-    label: 'Número de móvil',
+    label: 'Número de teléfono',
     invalid: 'Escribe el número completo, con + y el código de país.',
     sent: 'Escribe los seis dígitos que enviamos al {{phone}}.',
     confirm: 'Confirmar número',
@@ -296,7 +296,7 @@ const es: typeof en = {
     code_not_sent: 'No pudimos enviar el código. Inténtalo en un momento.',
     identity_refused:
       'No se pudo iniciar sesión. Inténtalo de nuevo o usa tu correo.',
-    email_proof_needed: 'Confirma tu correo para seguir.',
+    email_proof_needed: 'Confirma tu correo para continuar.',
     account_deleted: 'Esta cuenta se eliminó.',
   },
 };

@@ -16,9 +16,9 @@ const en = {
   clearSearch: 'Clear search',
   minutes: '{{count, number}} min',
   offline: "You're offline",
-  offlineBanner: 'Offline. Showing what is on this phone.',
+  offlineBanner: 'Offline. Showing what’s on this device.',
   failed: 'That didn’t load',
-  linkFailed: 'That link could not be opened.',
+  linkFailed: 'That link couldn’t be opened.',
   tabs: {
     home: 'Home',
     explore: 'Explore',
@@ -28,13 +28,13 @@ const en = {
   },
   crash: {
     title: 'Something went wrong',
-    description: 'Your practice is saved. Restart Remanso to carry on.',
+    description: 'Your practice is saved. Restart Remanso to continue.',
     restart: 'Restart',
   },
   errors: {
     offline: 'This needs a connection. Check yours and try again.',
     invalid_input: 'Something there isn’t right. Check it and try again.',
-    unauthorized: 'Sign in again to go on.',
+    unauthorized: 'Sign in again to continue.',
     locked: 'This is for members.',
     not_found: 'No longer available',
     too_large: 'That is too long to save.',
@@ -62,7 +62,7 @@ const es: typeof en = {
   clearSearch: 'Borrar la búsqueda',
   minutes: '{{count, number}} min',
   offline: 'No tienes conexión',
-  offlineBanner: 'Sin conexión. Ves lo que hay en este teléfono.',
+  offlineBanner: 'Sin conexión. Ves lo guardado en el dispositivo.',
   failed: 'No se pudo cargar',
   linkFailed: 'No se pudo abrir el enlace.',
   tabs: {
@@ -80,7 +80,7 @@ const es: typeof en = {
   errors: {
     offline: 'Hace falta conexión. Revisa la tuya e inténtalo de nuevo.',
     invalid_input: 'Algún dato no es correcto. Revísalo e inténtalo de nuevo.',
-    unauthorized: 'Vuelve a iniciar sesión para seguir.',
+    unauthorized: 'Vuelve a iniciar sesión para continuar.',
     locked: 'Esto es para miembros.',
     not_found: 'Ya no está disponible',
     too_large: 'Es demasiado largo para guardarlo.',

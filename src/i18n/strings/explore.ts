@@ -44,11 +44,11 @@ const en = {
   avoided: {
     title: 'Poses to avoid',
     intro:
-      'Classes that hold these poses are marked, and the player offers to skip them. This is a preference, not medical advice.',
+      'Classes that include these poses are marked, and the player offers to skip them. This is a preference, not medical advice.',
     hide: 'Hide classes with poses I avoid',
     hidden: 'Avoided poses hidden',
-    families: 'Kinds of pose',
-    poses: 'Single poses',
+    families: 'Pose types',
+    poses: 'Specific poses',
     search: 'Add a pose',
     count_one: '{{count}} chosen',
     count_other: '{{count}} chosen',
@@ -100,7 +100,7 @@ const es: typeof en = {
     hide: 'Ocultar clases con posturas que evito',
     hidden: 'Sin las posturas que evitas',
     families: 'Tipos de postura',
-    poses: 'Posturas concretas',
+    poses: 'Posturas específicas',
     search: 'Añadir una postura',
     count_one: '{{count}} elegida',
     count_other: '{{count}} elegidas',

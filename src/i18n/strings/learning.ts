@@ -78,10 +78,10 @@ const es: typeof en = {
   again: 'Empezar de nuevo',
   backToCourse: 'Ver tu progreso',
   progress: 'Progreso del curso',
-  percent: '{{percent}} % completado',
+  percent: '{{percent}}\u00a0% completado',
   count: '{{done}} de {{total}}',
   completed: 'Completado',
-  underway: '{{percent}} % hecho',
+  underway: '{{percent}}\u00a0% completado',
   certificateIncluded: 'Certificado de finalización',
   certificateLine: {
     ahead: 'Es tuyo al terminar todas las lecciones',

@@ -114,10 +114,10 @@ const es: typeof en = {
     create: 'Crear lista',
   },
   errors: {
-    not_playable: 'Una lista solo admite clases de vídeo o de audio.',
+    not_playable: 'Una lista solo admite clases de video o de audio.',
     duplicate_item: 'Ya está en esta lista',
     playlist_full: `Esta lista está llena. Admite hasta ${MAX_PLAYLIST_ITEMS} clases.`,
-    too_many_playlists: `Puedes tener hasta ${MAX_PLAYLISTS} listas. Elimina una para hacer sitio.`,
+    too_many_playlists: `Puedes tener hasta ${MAX_PLAYLISTS} listas. Elimina una para hacer espacio.`,
   },
 };
 

@@ -23,7 +23,7 @@ const en = {
   noPlans: {
     title: 'The store isn’t showing our plans',
     description:
-      'Check your connection, and that you are signed in to the store on this phone.',
+      'Check your connection, and that you are signed in to the store on this device.',
   },
   purchase: {
     trial: 'Start free trial',
@@ -108,12 +108,12 @@ const es: typeof en = {
   plan: { monthly: 'Mensual', annual: 'Anual' },
   period: { monthly: 'al mes', annual: 'al año' },
   trial: '{{days}} días de prueba gratis',
-  saving: 'Ahorra {{percent}}%',
+  saving: 'Ahorra {{percent}}\u00a0%',
   journalBonus: 'Diario de práctica gratis',
   noPlans: {
     title: 'La tienda no muestra nuestros planes',
     description:
-      'Revisa tu conexión y que hayas iniciado sesión en la tienda de este teléfono.',
+      'Revisa tu conexión y que hayas iniciado sesión en la tienda de este dispositivo.',
   },
   purchase: {
     trial: 'Empezar la prueba gratis',

@@ -67,7 +67,7 @@ const en = {
     title: 'Reminders',
     untilMet: 'On the days you choose, until the week’s goal is met.',
     needsGoal: 'Set a weekly goal in Progress to get practice reminders.',
-    denied: 'Notifications for Remanso are off on this phone.',
+    denied: 'Notifications for Remanso are off on this device.',
     openSettings: 'Open system settings',
     when: 'Days and time',
     everyDay: 'Every day',
@@ -161,7 +161,7 @@ const es: typeof en = {
     untilMet: 'Los días que elijas, hasta cumplir tu meta semanal.',
     needsGoal: 'Elige una meta semanal en Progreso para recibirlos.',
     denied:
-      'Las notificaciones de Remanso están desactivadas en este teléfono.',
+      'Las notificaciones de Remanso están desactivadas en este dispositivo.',
     openSettings: 'Abrir los ajustes del sistema',
     when: 'Días y hora',
     everyDay: 'Todos los días',

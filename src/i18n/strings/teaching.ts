@@ -45,7 +45,7 @@ const en = {
     send: 'Request access',
     declined: 'Your request was declined: {{reason}}',
     revoked: 'Your teacher status has ended: {{reason}}',
-    pendingLine: 'We’ll e-mail the result to {{email}}.',
+    pendingLine: 'We’ll email the result to {{email}}.',
     change: 'Change my details',
     verifiedLine: 'Your CEU ledger and teacher prices are ready.',
     openHub: 'Open the Teacher Hub',
@@ -74,7 +74,7 @@ const es: typeof en = {
   trainings: {
     fullPrice: 'Precio general',
     teacherPrice: 'Precio docente',
-    saving: '−{{percent}} %',
+    saving: 'Ahorra {{percent}}\u00a0%',
     buy: 'Comprar',
     checkout: 'El pago se abre en tu navegador.',
     emptyTitle: 'No hay formaciones abiertas ahora',

@@ -120,7 +120,7 @@ export const ANGLES: Angle[] = [
       'El alumnado solo puede usar una indicación cada vez. Dala y mira la sala para ver qué efecto tuvo. Ofrece primero la versión más sencilla, y como la auténtica, para que nadie sienta que retrocede al elegirla.',
     ],
     steps: [
-      ['Practise it yourself that morning.', 'Practícalo tú esa misma mañana.'],
+      ['Practice it yourself that morning.', 'Practícalo tú esa misma mañana.'],
       [
         'Use everyday words before Sanskrit ones.',
         'Usa palabras corrientes antes que las sánscritas.',
@@ -209,7 +209,7 @@ export const ANGLES: Angle[] = [
     ],
     heading: ['Nothing to catch up on', 'No hay nada que recuperar'],
     passage: [
-      'Everyone who has practised for years has also stopped, more than once. The hard part of returning is the memory of what used to be easy. Leave that at the door, and meet the practice as the person who you are this week.',
+      'Everyone who has practiced for years has also stopped, more than once. The hard part of returning is the memory of what used to be easy. Leave that at the door, and meet the practice as the person who you are this week.',
       'Quien lleva años practicando también lo ha dejado, y más de una vez. Lo difícil de volver es recordar lo que antes era fácil. Deja eso en la puerta y llega a la práctica como la persona que eres esta semana.',
     ],
     steps: [
@@ -229,7 +229,7 @@ export const ANGLES: Angle[] = [
     titles: [
       ['{subject} Away from Home', '{subject} lejos de casa'],
       ['{subject} in a Small Room', '{subject} en poco espacio'],
-      ['{subject} for Travellers', '{subject} para quien viaja'],
+      ['{subject} for Travelers', '{subject} para quien viaja'],
     ],
     summary: [
       'Keeping it up with little space and no equipment.',

@@ -32,7 +32,7 @@ export const BENEFIT_WORDS: Record<Benefit, BenefitWords> = {
       ['to Start the Day', 'para empezar el día'],
       ['for Monday Morning', 'para el lunes'],
       ['Before Work', 'antes del trabajo'],
-      ['for Grey Mornings', 'para mañanas grises'],
+      ['for Gray Mornings', 'para mañanas grises'],
       ['on Waking', 'al despertar'],
     ],
     outcomes: [
@@ -55,7 +55,7 @@ export const BENEFIT_WORDS: Record<Benefit, BenefitWords> = {
       ['Sunday', 'de domingo'],
       ['Sea Breeze', 'de brisa marina'],
       ['Drifting Cloud', 'entre nubes'],
-      ['Safe Harbour', 'de puerto seguro'],
+      ['Safe Harbor', 'de puerto seguro'],
       ['Garden', 'en el jardín'],
       ['Sunset', 'del atardecer'],
       ['Snowfall', 'de la nevada'],

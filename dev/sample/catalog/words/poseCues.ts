@@ -106,7 +106,7 @@ export const POSE_CUES: Record<PoseId, { how: Words; easier: Words }> = {
       'Eleva la pierna de atrás y coloca una cadera sobre la otra.',
     ],
     easier: [
-      'Practise with your back against a wall.',
+      'Practice with your back against a wall.',
       'Practica con la espalda contra la pared.',
     ],
   },
@@ -196,7 +196,7 @@ export const POSE_CUES: Record<PoseId, { how: Words; easier: Words }> = {
       'Keep your hips down and draw your chest forward and up.',
       'Deja las caderas en el suelo y lleva el pecho adelante y arriba.',
     ],
-    easier: ['Lift only a few centimetres.', 'Sube solo unos centímetros.'],
+    easier: ['Lift only a few centimeters.', 'Sube solo unos centímetros.'],
   },
   'salamba-bhujangasana': {
     how: [

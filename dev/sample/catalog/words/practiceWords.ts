@@ -110,7 +110,7 @@ export const PRACTICE_STYLES = {
   moonwater: {
     title: ['Moonwater', 'Agualuna'],
     about: [
-      'Moonwater, our evening style, is practised in low light and never leaves the floor.',
+      'Moonwater, our evening style, is practiced in low light and never leaves the floor.',
       'Agualuna, nuestro estilo nocturno, se practica a media luz y sin dejar el suelo.',
     ],
   },

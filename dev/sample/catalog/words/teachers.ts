@@ -37,7 +37,7 @@ export const TEACHERS: SampleTeacher[] = [
     likeness: ['tan', 'black', 'beard', 'lagoon'],
     styles: ['power', 'ember-flow', 'vinyasa'],
     bio: [
-      'A former mountain guide from Mendoza, Mateo created Ember Flow. His classes are demanding and good-humoured.',
+      'A former mountain guide from Mendoza, Mateo created Ember Flow. His classes are demanding and good-humored.',
       'Antiguo guía de montaña en Mendoza, Mateo creó el flow de brasas. Sus clases son exigentes y están llenas de humor.',
     ],
   },
@@ -157,7 +157,7 @@ export const TEACHERS: SampleTeacher[] = [
     likeness: ['deep', 'black', 'bun', 'lagoon'],
     styles: ['vinyasa', 'ember-flow', 'jivamukti'],
     bio: [
-      'Amara ran the 400 metres before she taught in Marseille. Expect clear cues and a well-earned rest.',
+      'Amara ran the 400 meters before she taught in Marseille. Expect clear cues and a well-earned rest.',
       'Amara corría los 400 metros antes de enseñar en Marsella. Te esperan indicaciones claras y un descanso merecido.',
     ],
   },
