@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Context } from './context';
@@ -21,6 +22,8 @@ export const createApp = (context: Context, routes: Route[]): Express => {
     xContentTypeOptions(),
     strictTransportSecurity(),
   );
+  // A list of 100 full playlists holds 5,000 item ids.
+  app.get('/playlists', compression());
   mountRoutes(app, context, routes);
   app.use(() => {
     throw new Refusal('not_found');

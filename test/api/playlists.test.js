@@ -108,6 +108,12 @@ describe('playlist details', () => {
     ]);
   });
 
+  test('a long list is compressed', async () => {
+    await Promise.all(range(10).map(() => postPlaylist()));
+    const { headers } = await member.get('/playlists');
+    expect(headers.get('content-encoding')).toMatch(/^(gzip|br)$/);
+  });
+
   test('DELETE is idempotent', async () => {
     const path = await createPlaylist({ itemIds: [A] });
     await member.delete(path);
