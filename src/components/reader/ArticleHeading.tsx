@@ -47,6 +47,8 @@ export const ArticleHeading: FC<Props> = memo(({ card, item }) => {
 const styles = StyleSheet.create({
   heading: { gap: SPACE.chips },
   poster: {
+    // Without a width, Yoga subtracts the margin before applying aspectRatio.
+    width: '100%',
     aspectRatio: 16 / 9,
     marginBottom: SPACE.cards,
     borderRadius: RADII.card,
