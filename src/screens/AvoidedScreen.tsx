@@ -11,10 +11,12 @@ import {
   Section,
   SwitchRow,
   TopBar,
+  Waiting,
 } from '../components/common';
 import { useVocabulary } from '../hooks/catalog/useVocabulary';
 import { useAvoidance } from '../hooks/explore/useAvoidance';
 import { useWords } from '../hooks/useWords';
+import { CatalogService } from '../services/catalog/CatalogService';
 
 export const AvoidedScreen: FC = () => {
   const { t } = useWords();
@@ -22,9 +24,19 @@ export const AvoidedScreen: FC = () => {
   const [{ avoided, hideAvoided }, change] = useAvoidance();
   const isFamily = (id: string): boolean => terms[id]?.kind === 'family';
   const [families, poses] = partition(avoided, isFamily);
+  const { data, error, refetch } = CatalogService.useVocabularyQuery();
+  const header = <TopBar title={t('explore.avoided.title')} />;
+
+  if (!data) {
+    return (
+      <Page header={header}>
+        <Waiting error={error} onRetry={refetch} />
+      </Page>
+    );
+  }
 
   return (
-    <Page header={<TopBar title={t('explore.avoided.title')} />}>
+    <Page header={header}>
       <AppText tone="muted">{t('explore.avoided.intro')}</AppText>
       <Card rows>
         <SwitchRow

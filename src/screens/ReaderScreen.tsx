@@ -1,14 +1,13 @@
 import { isLocked } from '@remanso/core/rules/access';
 import type { FC } from 'react';
+import { ActionRow } from '../components/catalog/ActionRow';
 import { ItemPage } from '../components/catalog/ItemPage';
 import { SaveButton } from '../components/catalog/SaveButton';
-import { Fill, Row } from '../components/common';
 import { UnlockButton } from '../components/courses/UnlockButton';
 import { Article } from '../components/reader/Article';
 import { useItem } from '../hooks/catalog/useItem';
 import { useIsMember } from '../hooks/useAccount';
 import type { ScreenProps } from '../navigation/screens';
-import { SPACE } from '../theme';
 
 export const ReaderScreen: FC<ScreenProps<'Reader'>> = ({ route }) => {
   const { id, courseId } = route.params;
@@ -20,12 +19,9 @@ export const ReaderScreen: FC<ScreenProps<'Reader'>> = ({ route }) => {
       <ItemPage
         id={id}
         renderActions={article => (
-          <Row gap={SPACE.cards}>
-            <Fill>
-              <UnlockButton />
-            </Fill>
+          <ActionRow primary={<UnlockButton />}>
             <SaveButton raised card={article} />
-          </Row>
+          </ActionRow>
         )}
       />
     );

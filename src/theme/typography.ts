@@ -43,3 +43,18 @@ export const TYPE = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPE;
+
+/** Limits on the system's font scale. Larger type grows less, as it does in the systems' own apps. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  brand: 1.2,
+  title: 1.3,
+  headline: 1.3,
+  figure: 1.4,
+  section: 1.8,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+  tag: 2,
+  eyebrow: 2,
+};

@@ -10,8 +10,9 @@ import { usePrefetchStream } from '../../hooks/player/usePrefetchStream';
 import { useIsMember } from '../../hooks/useAccount';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
-import { Button, Fill, Note, Row } from '../common';
+import { Button, Note } from '../common';
 import { AddToPlaylistButton } from '../library/AddToPlaylistButton';
+import { ActionRow } from './ActionRow';
 import { SaveButton } from './SaveButton';
 
 interface Props {
@@ -29,8 +30,8 @@ export const ClassActions: FC<Props> = ({ card }) => {
 
   return (
     <View style={styles.actions}>
-      <Row gap={10}>
-        <Fill>
+      <ActionRow
+        primary={
           <Button
             icon={locked ? 'lock' : 'play'}
             label={
@@ -38,10 +39,11 @@ export const ClassActions: FC<Props> = ({ card }) => {
             }
             onPress={() => play(card)}
           />
-        </Fill>
+        }
+      >
         <SaveButton raised card={card} />
         <AddToPlaylistButton contentId={card.id} />
-      </Row>
+      </ActionRow>
       {!!left && !locked && (
         <Button
           kind="plain"

@@ -2,6 +2,7 @@ import type { ContentCard } from '@remanso/core/model/catalog';
 import { memo, type FC, type ReactNode } from 'react';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useOpenItem } from '../../hooks/catalog/useOpenItem';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
 import { RADII, SHADOWS, SPACE, themedStyles } from '../../theme';
 import { AppText, Fill, Row, Touchable } from '../common';
@@ -27,6 +28,7 @@ export const ContentRow: FC<Props> = memo(
     const { t } = useWords();
     const words = useCardWords();
     const open = useOpenItem();
+    const isTextOversized = useIsTextOversized();
 
     return (
       <Row gap={0} style={styles.card}>
@@ -39,7 +41,7 @@ export const ContentRow: FC<Props> = memo(
             card={card}
             style={[
               styles.poster,
-              compact && styles.smallPoster,
+              (compact || isTextOversized) && styles.smallPoster,
               card.withdrawn && styles.faded,
             ]}
           />
@@ -47,7 +49,7 @@ export const ContentRow: FC<Props> = memo(
             <AppText
               variant={compact ? 'label' : 'strong'}
               tone={card.withdrawn ? 'muted' : 'ink'}
-              numberOfLines={2}
+              numberOfLines={isTextOversized ? 4 : 2}
             >
               {words.title(card)}
             </AppText>

@@ -41,6 +41,9 @@ export const PoseList: FC<Props> = ({ item }) => {
       pose: nameOf(poseId),
       time: clockTime(startSec),
     }),
+    accessibilityHint: avoided.includes(poseId)
+      ? t('catalog.holdsAvoided')
+      : undefined,
     leading: (
       <AppText variant="label" tone="brand" style={styles.time}>
         {clockTime(startSec)}

@@ -1,6 +1,12 @@
 import type { FC } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPE, useColors, type TextVariant, type Tone } from '../../theme';
+import {
+  MAX_FONT_SCALES,
+  TYPE,
+  useColors,
+  type TextVariant,
+  type Tone,
+} from '../../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,6 +24,7 @@ export const AppText: FC<Props> = ({
   const color = useColors()[tone];
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[styles[variant], { color }, centered && styles.centered, style]}
       {...rest}
     />

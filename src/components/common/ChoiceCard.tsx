@@ -1,4 +1,5 @@
 import type { FC, ReactNode } from 'react';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { RADII, SHADOWS, SPACE, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ export const ChoiceCard: FC<Props> = ({
   onPress,
 }) => {
   const styles = useStyles();
+  const isTextOversized = useIsTextOversized();
   const quietTone = chosen ? 'onBrand' : 'muted';
   return (
     <Touchable
@@ -33,7 +35,7 @@ export const ChoiceCard: FC<Props> = ({
       style={[styles.card, chosen && styles.chosen]}
       onPress={onPress}
     >
-      <IconDisc name={icon} size={44} />
+      {!isTextOversized && <IconDisc name={icon} size={44} />}
       <Fill style={styles.words}>
         <AppText variant="strong" tone={chosen ? 'onBrand' : 'ink'}>
           {title}

@@ -20,7 +20,7 @@ export const EmptyNotice: FC<Props> = ({ icon, title, line, action }) => (
       {title}
     </AppText>
     {!!line && (
-      <AppText tone="muted" centered>
+      <AppText tone="muted" centered style={styles.line}>
         {line}
       </AppText>
     )}
@@ -40,8 +40,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.chips,
-    padding: SPACE.sections,
+    paddingHorizontal: SPACE.cards,
+    paddingVertical: SPACE.sections,
   },
+  line: { maxWidth: 280 },
   spaced: { marginTop: SPACE.cards },
   button: { minWidth: 160 },
 });

@@ -12,7 +12,13 @@ export const ErrorNotice: FC<Props> = ({ error, onRetry }) => {
   const { t, explain } = useWords();
   const code = errorCode(error);
   if (code === 'not_found') {
-    return <EmptyNotice icon="leaf-off" title={explain(error)} />;
+    return (
+      <EmptyNotice
+        icon="leaf-off"
+        title={explain(error)}
+        line={t('common.notFoundLine')}
+      />
+    );
   }
   return (
     <EmptyNotice

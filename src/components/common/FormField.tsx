@@ -6,7 +6,14 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { FONTS, RADII, themedStyles, useColors } from '../../theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  FONTS,
+  MAX_FONT_SCALES,
+  RADII,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -33,6 +40,8 @@ export const FormField = <Values extends FieldValues>({
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
   const [focused, setFocused] = useState(false);
+  const errorText = fieldState.invalid ? invalidText : undefined;
+  useAnnouncement(errorText);
 
   const handleBlur = (): void => {
     setFocused(false);
@@ -54,6 +63,8 @@ export const FormField = <Values extends FieldValues>({
         <TextInput
           ref={field.ref}
           aria-label={label}
+          accessibilityHint={errorText}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           value={String(field.value ?? '')}
           placeholderTextColor={colors.muted}
           style={[styles.input, style]}

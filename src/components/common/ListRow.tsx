@@ -1,5 +1,6 @@
 import type { FC, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,9 +29,13 @@ export const ListRow: FC<ListRowProps> = ({
   trailing,
   ...press
 }) => {
+  const isTextOversized = useIsTextOversized();
   const row = (
     <Row gap={SPACE.cards} style={styles.row}>
-      {icon ? <IconDisc name={icon} size={36} danger={danger} /> : leading}
+      {icon && !isTextOversized && (
+        <IconDisc name={icon} size={36} danger={danger} />
+      )}
+      {leading}
       <Fill>
         <AppText variant="strong" tone={danger ? 'error' : 'ink'}>
           {title}

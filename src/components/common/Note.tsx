@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SPACE, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,10 +18,11 @@ export const Note: FC<Props> = ({
   icon = danger ? 'alert-circle-outline' : 'information-outline',
 }) => {
   const styles = useStyles();
+  useAnnouncement(danger ? text : undefined);
   return (
     <Row
       role={danger ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={danger ? undefined : 'polite'}
       gap={10}
       style={[styles.note, danger && styles.danger]}
     >

@@ -17,7 +17,11 @@ export const OfflineBanner: FC = () => {
   return (
     <Row role="status" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} />
-      <AppText variant="caption" style={styles.text}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         {t('common.offlineBanner')}
       </AppText>
     </Row>

@@ -37,28 +37,26 @@ export const Page: FC<Props> = ({ header, footer, fixed, children }) => {
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <OfflineBanner />
-      <View style={styles.column}>
-        {header}
-        {fixed ? (
-          children
-        ) : (
-          <KeyboardAwareScrollView
-            bottomOffset={96}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        )}
-        {footer && (
-          <KeyboardStickyView
-            offset={{ opened: insets.bottom }}
-            style={styles.footer}
-          >
-            {footer}
-          </KeyboardStickyView>
-        )}
-      </View>
+      <View style={COLUMN}>{header}</View>
+      {fixed ? (
+        <View style={styles.column}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          bottomOffset={96}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </SafeAreaView>
   );
 };
@@ -67,12 +65,14 @@ const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { ...COLUMN, flex: 1 },
   content: {
+    ...COLUMN,
     flexGrow: 1,
     gap: SPACE.sections,
     padding: SPACE.gutter,
     paddingTop: SPACE.chips,
   },
   footer: {
+    ...COLUMN,
     gap: 4,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.cards,

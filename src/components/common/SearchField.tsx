@@ -1,7 +1,14 @@
 import type { FC, ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { FONTS, RADII, SHADOWS, themedStyles, useColors } from '../../theme';
+import {
+  FONTS,
+  MAX_FONT_SCALES,
+  RADII,
+  SHADOWS,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -30,6 +37,7 @@ export const SearchField: FC<Props> = ({ label, children, ...input }) => {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         style={styles.input}
         {...input}
       />

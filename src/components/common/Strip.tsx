@@ -1,5 +1,6 @@
 import type { FC, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useColumnMargin } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 
 const SHADOW_ROOM = 10;
@@ -9,25 +10,30 @@ interface Props {
   children: ReactNode;
 }
 
-/** A row that scrolls sideways, through the page's gutters. */
-export const Strip: FC<Props> = ({ gap = SPACE.chips, children }) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={[styles.content, { gap }]}
-  >
-    {children}
-  </ScrollView>
-);
+/** A row that scrolls sideways, from one edge of the window to the other. */
+export const Strip: FC<Props> = ({ gap = SPACE.chips, children }) => {
+  const inset = useColumnMargin() + SPACE.gutter;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.strip, { marginHorizontal: -inset }]}
+      contentContainerStyle={[
+        styles.content,
+        { gap, paddingHorizontal: inset },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   strip: {
     flexGrow: 0,
     flexShrink: 0,
-    marginHorizontal: -SPACE.gutter,
     marginVertical: -SHADOW_ROOM,
   },
-  content: { paddingHorizontal: SPACE.gutter, paddingVertical: SHADOW_ROOM },
+  content: { paddingVertical: SHADOW_ROOM },
 });

@@ -20,7 +20,13 @@ export const SwitchRow: FC<Props> = ({ value, onChange, ...row }) => {
       role="switch"
       aria-checked={value}
       trailing={
-        <View style={[styles.track, value && styles.on]}>
+        <View
+          style={[
+            styles.track,
+            value && styles.on,
+            row.disabled && styles.disabled,
+          ]}
+        >
           <View style={styles.thumb} />
         </View>
       }
@@ -37,6 +43,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.outline,
   },
   on: { alignItems: 'flex-end', backgroundColor: colors.brand },
+  disabled: { opacity: 0.45 },
   thumb: {
     width: 24,
     height: 24,

@@ -16,11 +16,11 @@ export const TabTitle: FC<Props> = ({ title, overline, children }) => (
   <Row gap={0} style={styles.bar}>
     <Fill>
       {!!overline && (
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
           {overline}
         </AppText>
       )}
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.1}>
         {title}
       </AppText>
     </Fill>

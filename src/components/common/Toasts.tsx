@@ -37,7 +37,9 @@ export const Toasts: FC = () => (
 
 const useStyles = themedStyles(colors => ({
   toast: {
-    marginHorizontal: SPACE.gutter,
+    width: '90%',
+    maxWidth: 480,
+    alignSelf: 'center',
     padding: 14,
     borderRadius: RADII.button,
     backgroundColor: colors.ink,

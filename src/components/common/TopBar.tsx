@@ -26,7 +26,12 @@ export const TopBar: FC<Props> = ({ title, children, onBack }) => {
       />
       <Fill>
         {!!title && (
-          <AppText role="heading" variant="section" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </AppText>
         )}

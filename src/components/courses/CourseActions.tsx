@@ -7,8 +7,9 @@ import { useStanding } from '../../hooks/learning/useStanding';
 import { useIsMember } from '../../hooks/useAccount';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
+import { ActionRow } from '../catalog/ActionRow';
 import { SaveButton } from '../catalog/SaveButton';
-import { Button, Fill, Row } from '../common';
+import { Button } from '../common';
 import { CertificateButton } from './CertificateButton';
 import { ContinueButton } from './ContinueButton';
 import { CourseProgress } from './CourseProgress';
@@ -49,12 +50,9 @@ const PrimaryAction: FC<Props> = ({ course }) => {
 export const CourseActions: FC<Props> = ({ course }) => (
   <View style={styles.actions}>
     <CourseProgress course={course} />
-    <Row gap={SPACE.cards}>
-      <Fill>
-        <PrimaryAction course={course} />
-      </Fill>
+    <ActionRow primary={<PrimaryAction course={course} />}>
       <SaveButton raised card={course} />
-    </Row>
+    </ActionRow>
   </View>
 );
 

@@ -62,7 +62,7 @@ export const WaysIn: FC = memo(() => {
       )}
       {Object.values(styleCounts ?? {}).some(Boolean) && (
         <Section title={t('explore.byStyle')}>
-          <FilterGroup unfolded name="style" counts={styleCounts} />
+          <FilterGroup name="style" counts={styleCounts} />
         </Section>
       )}
       <TeacherStrip />

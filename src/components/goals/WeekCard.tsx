@@ -28,8 +28,9 @@ export const WeekCard: FC<Props> = ({ gainedMinutes = 0, onPress }) => {
   const words = useWeekWords();
   const { loaded, error } = usePracticePull();
   const { week, streaks } = useStanding();
-  if (!loaded && !error) {
-    return <Skeleton />;
+  if (!loaded) {
+    // Zero totals would misreport an account whose practice failed to load.
+    return error ? null : <Skeleton />;
   }
 
   const gain =

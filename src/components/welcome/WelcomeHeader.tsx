@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
@@ -15,6 +16,7 @@ interface Props {
 export const WelcomeHeader: FC<Props> = ({ isOverDarkScene }) => {
   const { language } = useWords();
   const dispatch = useAppDispatch();
+  const isTextOversized = useIsTextOversized();
   const otherLanguage = language === 'en' ? 'es' : 'en';
 
   return (
@@ -23,10 +25,11 @@ export const WelcomeHeader: FC<Props> = ({ isOverDarkScene }) => {
         barStyle={isOverDarkScene ? 'light-content' : 'dark-content'}
       />
       <Row gap={10} style={styles.row}>
-        <Logo size={40} />
+        {!isTextOversized && <Logo size={40} />}
         <Fill>
           <AppText
             variant="figure"
+            allowFontScaling={false}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={{ color: isOverDarkScene ? DARK.ink : LIGHT.ink }}

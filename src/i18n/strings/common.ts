@@ -18,6 +18,7 @@ const en = {
   offline: "You're offline",
   offlineBanner: 'Offline. Showing what’s on this device.',
   failed: 'That didn’t load',
+  notFoundLine: 'It may have been removed. Go back to choose something else.',
   linkFailed: 'That link couldn’t be opened.',
   tabs: {
     home: 'Home',
@@ -64,6 +65,8 @@ const es: typeof en = {
   offline: 'No tienes conexión',
   offlineBanner: 'Sin conexión. Ves lo guardado en el dispositivo.',
   failed: 'No se pudo cargar',
+  notFoundLine:
+    'Puede que se haya retirado. Vuelve atrás para elegir otra cosa.',
   linkFailed: 'No se pudo abrir el enlace.',
   tabs: {
     home: 'Inicio',
