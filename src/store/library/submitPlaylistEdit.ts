@@ -10,6 +10,9 @@ import { editSettled, editStarted } from './playlistEditsSlice';
 
 const { endpoints, util } = PlaylistService;
 
+/** Errors that can mean another device changed the playlist. */
+const STALE_CACHE_CODES = ['not_found', 'duplicate_item', 'playlist_full'];
+
 const lastRequestByPlaylistId = new Map<string, Promise<void>>();
 
 /**
@@ -30,8 +33,7 @@ export const submitPlaylistEdit =
         ).unwrap();
         await dispatch(cachePlaylist(playlist));
       } catch (error) {
-        // A refusal suggests that another device changed the playlist.
-        if (errorCode(error) !== 'offline') {
+        if (STALE_CACHE_CODES.some(code => code === errorCode(error))) {
           dispatch(util.prefetch('playlists', undefined, { force: true }));
         }
         throw error;
