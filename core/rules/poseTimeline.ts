@@ -12,7 +12,7 @@ export const findPoseIndex = (
 ): number => timeline.filter(cue => cue.startSec <= positionSec).length - 1;
 
 /** Consecutive avoided poses. `poseId` is the first of them. */
-export interface AvoidedSegment extends PoseCue {
+interface AvoidedSegment extends PoseCue {
   endSec: number;
 }
 
