@@ -30,14 +30,10 @@ export const ControlsPanel: FC<ControlSlots> = ({
       contentContainerStyle={styles.grow}
     >
       {captions}
-      {poseGuide && (
-        <View style={styles.poses}>
-          {poseGuide}
-          {skipButton}
-        </View>
-      )}
+      {poseGuide && <View style={styles.poses}>{poseGuide}</View>}
       <View style={styles.heading}>{heading}</View>
     </ScrollView>
+    <View style={styles.skipButton}>{skipButton}</View>
     <View style={[styles.controls, !poseGuide && styles.grow]}>
       <View style={styles.scrubber}>{scrubber}</View>
       {transport}
@@ -55,11 +51,11 @@ const styles = StyleSheet.create({
   poses: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACE.cards,
     paddingHorizontal: SPACE.gutter,
     paddingTop: SPACE.chips,
   },
   heading: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.chips },
+  skipButton: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.chips },
   controls: {
     minHeight: '40%',
     justifyContent: 'space-evenly',

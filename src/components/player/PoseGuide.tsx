@@ -18,7 +18,8 @@ interface Props {
 export const PoseGuide: FC<Props> = ({ controller, timeline }) => {
   const { t } = useWords();
   const { nameOf } = useVocabulary();
-  const { isTall } = useScreenShape();
+  const { isTall, isLandscape } = useScreenShape();
+  const compactVariant = isLandscape ? 'title' : 'figure';
   const index = usePlaybackState(controller, state =>
     findPoseIndex(timeline, state.positionSec),
   );
@@ -31,7 +32,10 @@ export const PoseGuide: FC<Props> = ({ controller, timeline }) => {
           {t('player.poses.now')}
         </AppText>
       )}
-      <AppText variant={isTall ? 'brand' : 'title'} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant={isTall ? 'brand' : compactVariant}
+        maxFontSizeMultiplier={1.2}
+      >
         {current ? nameOf(current.poseId) : t('player.poses.beforeFirst')}
       </AppText>
       <AppText
