@@ -12,6 +12,8 @@ import { cardsRestored } from './cardsSlice';
 // Android cannot read back a value of more than about 2 MB.
 const MAX_JSON_LENGTH = 1_000_000;
 const WRITE_EVERY_MS = 2000;
+/** Their entries contain signed URLs, which expire and must not be written to disk. */
+const UNPERSISTED_ENDPOINTS = ['stream', 'captions'];
 
 type Queries = ApiCache['queries'];
 
@@ -53,7 +55,10 @@ const createQueriesPart = (
       queries =>
         pickBy(
           queries,
-          entry => entry?.data !== undefined && matchesArgs(entry.originalArgs),
+          entry =>
+            entry?.data !== undefined &&
+            !UNPERSISTED_ENDPOINTS.includes(entry.endpointName) &&
+            matchesArgs(entry.originalArgs),
         ),
     ),
     // RTK Query keeps the `data` reference when a refetch returns an equal response.
