@@ -2,7 +2,7 @@ import type { Adapters } from './adapters';
 import { createAccessTokens } from './auth/accessTokens';
 import { openCatalog } from './catalog/liveCatalog';
 import type { Context } from './context';
-import { connect } from './db/connect';
+import { connect, PUBLISHING_POOL } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { startWorker } from './jobs/worker';
 import type { Settings } from './settings';
@@ -18,8 +18,9 @@ export const openBackend = async (
   adapters: Adapters,
 ): Promise<Backend> => {
   const { log, now } = adapters;
+  await migrateDatabase(settings.DATABASE_URL);
   const { db, pool } = connect(settings.DATABASE_URL, log);
-  await migrateDatabase(pool);
+  const publishing = connect(settings.DATABASE_URL, log, PUBLISHING_POOL);
   const catalog = await openCatalog({
     db,
     log,
@@ -32,6 +33,7 @@ export const openBackend = async (
     settings,
     db,
     pool,
+    publishingDb: publishing.db,
     catalog,
     accessTokens,
   };
@@ -41,7 +43,7 @@ export const openBackend = async (
     context,
     async close() {
       await Promise.all([worker.stop(), catalog.close()]);
-      await pool.end();
+      await Promise.all([pool.end(), publishing.pool.end()]);
     },
   };
 };

@@ -10,6 +10,8 @@ export interface Context extends Adapters {
   settings: Settings;
   db: Database;
   pool: pg.Pool;
+  /** A separate pool with long timeouts, for publications. */
+  publishingDb: Database;
   accessTokens: AccessTokens;
   catalog: LiveCatalog;
 }

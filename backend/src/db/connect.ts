@@ -1,46 +1,89 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { once } from 'lodash-es';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isQueryTimeout } from './outage';
 
 /** The pool or a transaction: a query runs on either. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-const databaseOn = (client: pg.Pool | pg.PoolClient): Database =>
+interface PoolOptions {
+  maxConnections: number;
+  /** Applies to each statement, and to idle time inside a transaction. */
+  timeoutMs: number;
+}
+
+/** Fails a request before the app's 15 s timeout does. */
+const REQUEST_POOL: PoolOptions = { maxConnections: 10, timeoutMs: 10_000 };
+
+/** A large publication holds one transaction for minutes. */
+export const PUBLISHING_POOL: PoolOptions = {
+  maxConnections: 3,
+  timeoutMs: 600_000,
+};
+
+/** Lets PostgreSQL's own timeout fire first on a working connection. */
+const CLIENT_TIMEOUT_MARGIN_MS = 2000;
+
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
+const createDatabase = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' });
 
 /**
- * Drizzle never returns a connection to the pool when `begin` fails on it,
- * so a few outages would empty the pool for good.
+ * Replaces Drizzle's pooled transactions, which leak the connection when `begin`
+ * fails, and return it to the pool with its transaction open after a timeout.
  */
-const transactionsOn = (pool: pg.Pool): Database['transaction'] => {
+const createTransactionRunner = (pool: pg.Pool): Database['transaction'] => {
   const databases = new WeakMap<pg.PoolClient, Database>();
-  pool.on('connect', client => databases.set(client, databaseOn(client)));
-  return async (work, config) => {
+  pool.on('connect', client => databases.set(client, createDatabase(client)));
+
+  return async (runQueries, config) => {
     const client = await pool.connect();
+    const releaseClient = once(client.release);
+    const destroyOnTimeout = (error: Error): never => {
+      if (isQueryTimeout(error)) {
+        releaseClient(error);
+      }
+      throw error;
+    };
+    // The inner handler keeps Drizzle's `rollback` from waiting for a second timeout.
     return databases
       .get(client)!
-      .transaction(work, config)
-      .finally(() => client.release());
+      .transaction(tx => runQueries(tx).catch(destroyOnTimeout), config)
+      .catch(destroyOnTimeout)
+      .finally(releaseClient);
   };
 };
 
 export const connect = (
   connectionString: string,
   log: Logger,
+  { maxConnections, timeoutMs }: PoolOptions = REQUEST_POOL,
 ): { db: Database; pool: pg.Pool } => {
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: 5000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-  });
-  // Unheard, a dropped connection's error would end the process.
-  const handleDrop = (err: Error): void =>
+  // An `error` event without a listener would crash the process.
+  const logConnectionError = (err: Error): void =>
     log.warn({ err }, 'database connection lost');
-  pool.on('error', handleDrop);
-  pool.on('connect', client => client.on('error', handleDrop));
-  const db = databaseOn(pool);
-  db.transaction = transactionsOn(pool);
+  const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
+    connectionString,
+    max: maxConnections,
+    query_timeout: timeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+    async onConnect(client) {
+      client.on('error', logConnectionError);
+      // Not startup parameters, which connection poolers may reject.
+      await client.query(`
+        set statement_timeout = ${timeoutMs};
+        set idle_in_transaction_session_timeout = ${timeoutMs}`);
+    },
+  });
+  pool.on('error', logConnectionError);
+  const db = createDatabase(pool);
+  db.transaction = createTransactionRunner(pool);
   return { pool, db };
 };

@@ -66,7 +66,7 @@ export const publish = async (
   { dryRun, faults = [] }: Options = {},
 ): Promise<Difference[]> => {
   const plan: Plan = { faults: [], differences: [] };
-  await context.db.transaction(async tx => {
+  await context.publishingDb.transaction(async tx => {
     await awaitTurn(tx);
     const now = context.now();
     const known = await readKnown(tx, publication, dryRun?.media);
