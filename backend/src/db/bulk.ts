@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { mapValues, snakeCase } from 'lodash-es';
+import { mapValues, omit, snakeCase } from 'lodash-es';
 import type { Database } from './connect';
 
 /** Like `inArray`, but as one parameter, so that the list may be of any length. */
@@ -43,8 +43,9 @@ export const upsertRows = async <T extends PgTable & { id: PgColumn }>(
     .select(selectRows(table, rows))
     .onConflictDoUpdate({
       target: table.id,
+      // Setting `id` would take a lock that blocks inserts referencing the row.
       set: mapValues(
-        getTableColumns<PgTable>(table),
+        omit(getTableColumns<PgTable>(table), 'id'),
         (_column, key) => sql`excluded.${sql.identifier(snakeCase(key))}`,
       ),
     });
