@@ -1,16 +1,13 @@
 import compression from 'compression';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, { type Express } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Context } from './context';
-import { isOutage } from './db/outage';
+import { translateDatabaseErrors } from './http/databaseErrors';
 import { errorReplies } from './http/errorReplies';
 import { mountRoutes } from './http/mount';
 import { Refusal } from './http/Refusal';
 import { requestLog } from './http/requestLog';
 import type { Route } from './http/route';
-
-const reportOutage: ErrorRequestHandler = (error, _req, _res, next) =>
-  next(isOutage(error) ? new Refusal('unavailable') : error);
 
 export const createApp = (context: Context, routes: Route[]): Express => {
   const app = express();
@@ -28,6 +25,6 @@ export const createApp = (context: Context, routes: Route[]): Express => {
   app.use(() => {
     throw new Refusal('not_found');
   });
-  app.use(reportOutage, errorReplies(context.log));
+  app.use(translateDatabaseErrors(context.log), errorReplies(context.log));
   return app;
 };

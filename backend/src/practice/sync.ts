@@ -6,14 +6,11 @@ import type {
   SyncReply,
 } from '@remanso/core/model/practice';
 import { byKind, keyOf, mergeRecords } from '@remanso/core/rules/records';
-import type pg from 'pg';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { settleLessons } from '../learning/completion';
 import { ADMIT, type Arrival } from './admit';
 import { recordWriter } from './write';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 interface Sorted<Kind extends RecordKind> {
   results: RecordResult[];
@@ -42,13 +39,6 @@ const sortOut = <Kind extends RecordKind>(
     }
   });
   return { results, records: [...records.values()] };
-};
-
-/** Items are never deleted, so the key that is missing is the account's. */
-const refuseDeletedAccount = (error: Error): never => {
-  throw (error.cause as pg.DatabaseError)?.code === FOREIGN_KEY_VIOLATION
-    ? new Refusal('unauthorized')
-    : error;
 };
 
 export type SyncPractice = (
@@ -82,7 +72,7 @@ export const createPracticeSync = (context: Context): SyncPractice => {
     const revision = await store(
       userId,
       byKind(kind => sorted[kind].records) as RecordLists,
-    ).catch(refuseDeletedAccount);
+    );
     return { ...byKind(kind => sorted[kind].results), revision, now };
   };
 };
