@@ -1,13 +1,11 @@
-import { promisify } from 'node:util';
-import express, { type Express, type RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import type { Context } from '../context';
+import { createBodyReader } from './bodyReader';
 import { createGuards, type Guard } from './guards';
 import type { Route } from './route';
 
 const serve = (route: Route, guard: Guard): RequestHandler => {
-  const bodyParser =
-    route.bodyFormat === 'form' ? express.urlencoded : express.json;
-  const readBody = promisify(bodyParser({ limit: route.bodyLimit ?? '100kb' }));
+  const readBody = createBodyReader(route);
 
   return async (req, res) => {
     const caller = await guard(req);

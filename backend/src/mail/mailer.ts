@@ -1,8 +1,8 @@
 import { createTransport } from 'nodemailer';
 import pTimeout from 'p-timeout';
 
-// Well inside the 15 s that the app waits for an answer.
-const DEADLINE_MS = 8000;
+// Below the app's 15 s request timeout.
+const SEND_TIMEOUT_MS = 8000;
 
 export interface Mail {
   to: string;
@@ -16,10 +16,21 @@ export interface Mailer {
 }
 
 export const createSmtpMailer = (url: string, from: string): Mailer => {
-  const transport = createTransport(url, { from });
+  // `pTimeout` only rejects the promise. These timeouts close a stalled connection.
+  const transport = createTransport(
+    {
+      url,
+      connectionTimeout: SEND_TIMEOUT_MS,
+      greetingTimeout: SEND_TIMEOUT_MS,
+      socketTimeout: SEND_TIMEOUT_MS,
+    },
+    { from },
+  );
   return {
     async send(mail) {
-      await pTimeout(transport.sendMail(mail), { milliseconds: DEADLINE_MS });
+      await pTimeout(transport.sendMail(mail), {
+        milliseconds: SEND_TIMEOUT_MS,
+      });
     },
   };
 };
