@@ -37,7 +37,7 @@ export const instant = (): StringSchema =>
   string()
     .transform((value: unknown) => {
       const zoned =
-        typeof value === 'string' && /T.+(Z|[+-]\d\d:\d\d)$/.test(value);
+        typeof value === 'string' && /^[^T]+T.+(Z|[+-]\d\d:\d\d)$/.test(value);
       return (zoned && new Date(value).toJSON()) || value;
     })
     .matches(

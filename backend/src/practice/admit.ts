@@ -33,11 +33,23 @@ const cardOf = ({ catalog }: Arrival, contentId: string): ContentCard => {
 const capped = ({ now }: Arrival, stamp: string): string =>
   stamp < now ? stamp : now;
 
-export const dateIn = (timeZone: string, time: string): LocalDate | undefined =>
-  // The library keeps a formatter for each spelling of a zone.
-  addMinutes(time, tzOffset(timeZone.toLowerCase(), new Date(time)))
+/** An IANA name or a UTC offset, in lower case. */
+const TIME_ZONE_PATTERN =
+  /^((\w|\/|-[a-z])+|(etc\/)?(gmt|utc)?[+-]\d\d?(:?\d\d)?)$/;
+
+export const dateIn = (
+  timeZone: string,
+  time: string,
+): LocalDate | undefined => {
+  // `tzOffset` permanently caches each spelling of a zone, and any string that contains an offset.
+  const normalizedZone = timeZone.toLowerCase();
+  if (!TIME_ZONE_PATTERN.test(normalizedZone)) {
+    return undefined;
+  }
+  return addMinutes(time, tzOffset(normalizedZone, new Date(time)))
     .toJSON()
     ?.slice(0, 10);
+};
 
 /** Turns what a phone sent into the record to store, or refuses it. */
 export const ADMIT: {
