@@ -37,7 +37,7 @@ export const mediaRoutes = (context: Context): Route[] => {
       method: 'get',
       path: '/media/:token/recordings/:name/*file',
       access: 'public',
-      params: signed.shape({ file: array(text(255).defined()).required() }),
+      params: signed.shape({ file: array(text(255).required()).required() }),
       handle({ params: { token, name, file }, res }) {
         const asset = `recordings/${name}`;
         admit(token, asset);

@@ -10,8 +10,8 @@ import {
 } from '../storeAdapter';
 import { isUnpaid, toGoogleSnapshot } from './googleSnapshot';
 
-// The token is malformed, belongs to another app, or expired over 60 days ago.
-const INVALID_TOKEN_STATUSES = [400, 404, 410];
+// The token is malformed or too long, belongs to another app, or expired over 60 days ago.
+const INVALID_TOKEN_STATUSES = [400, 404, 410, 414, 431];
 const VOIDED_TYPE_INCLUDING_SUBSCRIPTIONS = 1;
 
 interface GooglePlayOptions {

@@ -53,6 +53,10 @@ const filesNamedBy = async (
 ): Promise<string[]> => {
   const files = [];
   for (const uri of uniq(urisIn(playlist)).filter(one => one !== undefined)) {
+    // hls-parser returns the following tag as the `uri` of a variant that has none.
+    if (typeof uri !== 'string') {
+      throw unusable(`${name} has a variant without a playlist path`);
+    }
     const file = posix.join(posix.dirname(name), uri);
     if (!PLAIN_PATH.test(uri) || file.startsWith('..')) {
       throw unusable(`${name} names ${uri}, which is not a path in its folder`);
