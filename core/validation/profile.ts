@@ -3,8 +3,10 @@ import { BENEFITS, LEVELS } from '../model/catalog';
 import { LANGUAGES } from '../model/language';
 import { choice, setOf, slug, text } from './fields';
 
+export const MAX_DISPLAY_NAME_LENGTH = 80;
+
 export const profileSchema = object({
-  displayName: text(80).required(),
+  displayName: text(MAX_DISPLAY_NAME_LENGTH).required(),
   language: choice(LANGUAGES).required(),
   interests: setOf(choice(BENEFITS).required(), BENEFITS.length).required(),
   level: choice(LEVELS).required(),
@@ -12,7 +14,7 @@ export const profileSchema = object({
 export type Profile = InferType<typeof profileSchema>;
 
 export const profileChangeSchema = profileSchema.partial().shape({
-  displayName: text(80).min(1),
+  displayName: text(MAX_DISPLAY_NAME_LENGTH).min(1),
   avoided: setOf(slug(), 100),
   hideAvoided: boolean(),
 });

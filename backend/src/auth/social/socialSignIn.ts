@@ -1,6 +1,8 @@
 import type { SignedIn } from '@remanso/core/model/account';
 import type { PendingLink } from '@remanso/core/model/signIn';
+import { MAX_DISPLAY_NAME_LENGTH } from '@remanso/core/validation/profile';
 import type { SocialSignIn } from '@remanso/core/validation/signIn';
+import { truncate } from 'lodash-es';
 import { findOrCreateUser } from '../../account/queries';
 import type { Context } from '../../context';
 import { Refusal } from '../../http/Refusal';
@@ -31,7 +33,11 @@ export const signInWithProvider = async (
   request: SocialSignIn,
 ): Promise<SignedIn> => {
   const { db, now, providers } = context;
-  const { provider, idToken, nonce, displayName, language } = request;
+  const { provider, idToken, nonce, language } = request;
+  const displayName = truncate(request.displayName, {
+    length: MAX_DISPLAY_NAME_LENGTH,
+    omission: '',
+  });
   const identity = await providers[provider]?.identify(idToken, now());
   if (identity?.nonce !== nonce || !(await spendNonce(context, nonce))) {
     throw new Refusal('identity_refused');
