@@ -1,17 +1,10 @@
-import pg from 'pg';
 import { afterAll, expect, inject, test } from 'vitest';
 import { createDeployment } from '../../bench/support/deployment';
 import { videoOf } from '../support/media';
+import { holdLocks } from '../support/locks';
 
 const deployment = await createDeployment(inject('buildDirectory'));
 afterAll(deployment.close);
-
-const countBlockedSessions = async client => {
-  const { rowCount } = await client.query(
-    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-  );
-  return rowCount;
-};
 
 test('an import whose backend is killed publishes nothing, and a rerun completes it', async () => {
   await deployment.writeInput('flow.mp4', videoOf(600));
@@ -20,21 +13,22 @@ test('an import whose backend is killed publishes nothing, and a rerun completes
     'id,type,title_en,teacher,media_en\nflow,practice,Morning Flow,Ana Ruiz,flow.mp4',
   );
   const killedInstance = await deployment.startInstance();
-  const lockClient = new pg.Client(deployment.settings.DATABASE_URL);
-  await lockClient.connect();
   // The change log is the last table that a publication writes, so this blocks it just before commit.
-  await lockClient.query('begin; lock table editor_changes');
+  const lock = await holdLocks(
+    deployment.settings.DATABASE_URL,
+    'lock table editor_changes',
+  );
 
   const failedImport = killedInstance
     .runOffice('import', sheetPath)
     .catch(error => error);
-  await expect.poll(() => countBlockedSessions(lockClient)).toBe(1);
+  await lock.waitForBlockedQuery();
   process.kill(killedInstance.pid, 'SIGKILL');
   expect(await failedImport).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('run this again'),
   });
-  await lockClient.end();
+  await lock.commit();
 
   const restartedInstance = await deployment.startInstance();
   expect(await restartedInstance.runOffice('import', sheetPath)).toContain(
