@@ -27,14 +27,14 @@ export const AccountRows: FC = () => {
       <TeacherStatusRow />
       {(methods?.sms || phone) && <PhoneRow phone={phone} />}
       <ListRow
-        icon="download-outline"
+        icon="file-account-outline"
         title={t('account.settings.download')}
         line={t(
           saving
             ? 'account.settings.downloading'
             : 'account.settings.downloadLine',
         )}
-        trailing={<RowAccessory icon="chevron-right" isBusy={saving} />}
+        trailing={<RowAccessory icon="tray-arrow-down" isBusy={saving} />}
         disabled={saving}
         onPress={() => save(DATA_FILE)}
       />

@@ -20,7 +20,7 @@ export const SignOutRow: FC = () => {
       icon="logout"
       title={t('account.settings.signOut')}
       disabled={isSigningOut}
-      trailing={<RowAccessory icon="chevron-right" isBusy={isSigningOut} />}
+      trailing={<RowAccessory isBusy={isSigningOut} />}
       onPress={handlePress}
     />
   );

@@ -30,13 +30,7 @@ interface Props {
   onClose: () => void;
 }
 
-export const Sheet: FC<Props> = ({
-  open,
-  title,
-  footer,
-  children,
-  onClose,
-}) => {
+const BottomSheet: FC<Props> = ({ open, title, footer, children, onClose }) => {
   const styles = useStyles();
   const { t } = useWords();
   const reducedMotion = useReducedMotion();
@@ -106,12 +100,19 @@ export const Sheet: FC<Props> = ({
   );
 };
 
+/** Remounts on rotation, because an open sheet keeps its offset from the previous window height. */
+export const Sheet: FC<Props> = props => (
+  <BottomSheet key={useWindowDimensions().width} {...props} />
+);
+
 const useStyles = themedStyles(colors => ({
   sheet: {
     ...COLUMN,
     borderTopLeftRadius: RADII.chip,
     borderTopRightRadius: RADII.chip,
     backgroundColor: colors.page,
+    // Separates the sheet from the dimmed page in the dark theme.
+    boxShadow: `0 -1px 0 ${colors.hairline}`,
   },
   body: { flexShrink: 1 },
   header: {

@@ -8,8 +8,9 @@ import { useVocabulary } from '../../hooks/catalog/useVocabulary';
 import { usePlaylistFormat } from '../../hooks/library/usePlaylistFormat';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
+import { ActionRow } from '../catalog/ActionRow';
 import { Facts, type Fact } from '../catalog/Facts';
-import { AppText, Fill, IconButton, Row, Tag } from '../common';
+import { AppText, IconButton, Row, Tag } from '../common';
 import { PlayAllButton } from './PlayAllButton';
 import { PosterMosaic } from './PosterMosaic';
 
@@ -60,10 +61,9 @@ export const PlaylistHeader: FC<Props> = ({ playlist, cards, onAdd }) => {
         </Row>
       )}
       {itemIds.length > 0 && (
-        <Row gap={10}>
-          <Fill>
-            <PlayAllButton playlist={playlist} cards={cards} />
-          </Fill>
+        <ActionRow
+          primary={<PlayAllButton playlist={playlist} cards={cards} />}
+        >
           <IconButton
             raised
             icon="plus"
@@ -71,7 +71,7 @@ export const PlaylistHeader: FC<Props> = ({ playlist, cards, onAdd }) => {
             label={t('library.addClasses')}
             onPress={onAdd}
           />
-        </Row>
+        </ActionRow>
       )}
     </View>
   );

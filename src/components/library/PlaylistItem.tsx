@@ -1,18 +1,16 @@
 import type { ContentCard } from '@remanso/core/model/catalog';
 import type { PlaylistItemEdit } from '@remanso/core/model/playlists';
+import clamp from 'lodash/clamp';
 import compact from 'lodash/compact';
 import type { FC } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  type AccessibilityActionEvent,
-} from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useOpenItem } from '../../hooks/catalog/useOpenItem';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { selectIsOnline } from '../../store/connection/selectors';
-import { RADII, SPACE, TYPE } from '../../theme';
+import { MAX_FONT_SCALES, RADII, SPACE, TYPE } from '../../theme';
 import { CardPoster } from '../catalog/CardPoster';
 import { Poster } from '../catalog/Poster';
 import { AppText, Fill, IconButton, Touchable } from '../common';
@@ -23,11 +21,9 @@ const TITLE_LINE_COUNT = 2;
 const TEXT_HEIGHT =
   TITLE_LINE_COUNT * TYPE.label.lineHeight + TYPE.caption.lineHeight;
 const VERTICAL_PADDING = 10;
-/** Below this window width, divided by the font scale, the text needs the poster's space. */
-const MIN_WIDTH_FOR_POSTER = 300;
 
 export const getRowHeight = (fontScale: number): number =>
-  Math.ceil(TEXT_HEIGHT * Math.max(1, fontScale)) +
+  Math.ceil(TEXT_HEIGHT * clamp(fontScale, 1, MAX_FONT_SCALES.label)) +
   2 * VERTICAL_PADDING +
   SPACE.cards;
 
@@ -49,7 +45,7 @@ export const PlaylistItem: FC<Props> = ({
   const cardWords = useCardWords();
   const openItem = useOpenItem();
   const isOnline = useAppSelector(selectIsOnline);
-  const { width, fontScale } = useWindowDimensions();
+  const isTextOversized = useIsTextOversized();
   const title = card
     ? cardWords.title(card)
     : t(isOnline ? 'common.loading' : 'practice.notOnPhone');
@@ -86,7 +82,7 @@ export const PlaylistItem: FC<Props> = ({
           card && !card.withdrawn ? () => openItem(card) : handleOpenMenu
         }
       >
-        {width / fontScale >= MIN_WIDTH_FOR_POSTER && poster}
+        {!isTextOversized && poster}
         <Fill>
           <AppText
             variant="label"

@@ -91,6 +91,7 @@ export const PlaylistSearch: FC<Props> = ({ playlist }) => {
           <EmptyNotice
             icon="magnify"
             title={t('explore.noMatches')}
+            line={t('explore.noMatchesLine')}
             action={{
               label: t('common.clearSearch'),
               onPress: () => setSearchText(''),

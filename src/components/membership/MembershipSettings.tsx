@@ -67,7 +67,7 @@ export const MembershipSettings: FC = () => {
         <ListRow
           icon="restore"
           title={t('membership.restore')}
-          trailing={<RowAccessory icon="chevron-right" isBusy={isRestoring} />}
+          trailing={<RowAccessory isBusy={isRestoring} />}
           disabled={isRestoring}
           onPress={handleRestore}
         />

@@ -1,68 +1,51 @@
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { RADII, useColors } from '../../theme';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { RADII } from '../../theme';
+import { SCENES } from '../welcome/scenes';
 
-/** Decorative SVG: a seated figure beside a lake at sunrise. */
-export const PaywallIllustration: FC = () => {
-  const { tint, brand, highlight } = useColors();
-  return (
-    <View aria-hidden style={styles.frame}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 350 110"
-        preserveAspectRatio="xMidYMid slice"
-      >
-        <Rect width={350} height={110} fill={tint} />
-        <Circle cx={226} cy={62} r={48} fill={highlight} opacity={0.22} />
-        <Circle cx={226} cy={62} r={30} fill={highlight} />
-        <Rect y={72} width={350} height={38} fill={tint} />
-        <Path
-          d="M0 38C40 16 86 30 122 50S172 70 196 72H0zM350 34C312 28 288 62 252 72H350z"
-          fill={brand}
-          opacity={0.3}
-        />
-        <Rect y={72} width={350} height={38} fill={brand} opacity={0.14} />
-        <Path
-          d="M194 81h64M207 90h38M219 99h14"
-          stroke={highlight}
-          strokeWidth={4}
-          strokeLinecap="round"
-        />
-        <Path d="M0 90C50 84 128 86 178 110H0z" fill={brand} opacity={0.45} />
-        <Circle cx={86} cy={37} r={8.5} fill={brand} />
-        <Path
-          d="M86 56v24"
-          stroke={brand}
-          strokeWidth={17}
-          strokeLinecap="round"
-        />
-        <Path
-          d="M79 54 70 73 59 81M93 54l9 19 11 8"
-          stroke={brand}
-          strokeWidth={6}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          fill="none"
-        />
-        <Path
-          d="M84 83 62 88l32 4M88 83l22 5-32 4"
-          stroke={brand}
-          strokeWidth={9}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          fill="none"
-        />
-      </Svg>
-    </View>
-  );
-};
+const CANVAS = { width: 350, height: 128 };
+
+const { sky, hills, water, sun, figure } = SCENES.find(
+  scene => scene.name === 'calm',
+)!;
+
+/** The calm scene of Welcome, redrawn as a banner. */
+export const PaywallIllustration: FC = () => (
+  <View aria-hidden style={styles.frame}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}
+      preserveAspectRatio="xMidYMid slice"
+    >
+      <Rect {...CANVAS} fill={sky[1]} />
+      <Circle cx={175} cy={56} r={130} fill={sky[0]} opacity={0.35} />
+      <Circle cx={175} cy={56} r={84} fill={sky[0]} opacity={0.45} />
+      <Circle cx={175} cy={56} r={48} fill={sun.fill} />
+      <Path d="M0 58q44-30 96-2t98 22 156-38v60H0z" fill={hills[0]} />
+      <Path d="M0 78q70-22 146 6t204-18v34H0z" fill={hills[1]} />
+      <Path d="M0 80q60 0 130 20H0zM350 78q-70 2-128 22h128z" fill={hills[2]} />
+      <Rect y={99} width={CANVAS.width} height={29} fill={water} />
+      <Path
+        d="M26 109h34M16 118h18M286 109h40M310 118h22"
+        stroke={sun.fill}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        opacity={0.6}
+      />
+      <Ellipse cx={175} cy={114} rx={72} ry={8} fill={hills[2]} />
+    </Svg>
+    <Image source={figure} resizeMode="contain" style={styles.figure} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 350 / 110,
+    aspectRatio: CANVAS.width / CANVAS.height,
     borderRadius: RADII.tile,
     overflow: 'hidden',
   },
+  // The image has transparent space above the seated figure.
+  figure: { position: 'absolute', bottom: '6%', width: '100%', height: '110%' },
 });

@@ -4,7 +4,7 @@ import { useColors } from '../../theme';
 import { Icon, type IconName } from '../common';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   isBusy?: boolean;
 }
 
@@ -13,6 +13,6 @@ export const RowAccessory: FC<Props> = ({ icon, isBusy }) => {
   return isBusy ? (
     <ActivityIndicator aria-hidden color={brand} />
   ) : (
-    <Icon name={icon} tone="muted" />
+    icon && <Icon name={icon} tone="muted" />
   );
 };

@@ -8,9 +8,8 @@ import {
   captionsChosen,
   selectCaptions,
 } from '../../store/player/captionsSlice';
-import { AppText, Chip, PillTabs } from '../common';
+import { AppText, Chip, PillTabs, Sheet } from '../common';
 import { CaptionText } from './CaptionText';
-import { PlayerSheet } from './PlayerSheet';
 
 interface Props {
   tracks: CaptionTrack[];
@@ -32,7 +31,7 @@ export const CaptionsChip: FC<Props> = ({ tracks }) => {
         note={activeLanguage?.toUpperCase()}
         onPress={() => setOpen(true)}
       />
-      <PlayerSheet open={open} title={title} onClose={() => setOpen(false)}>
+      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
         <PillTabs
           options={['off' as const, ...tracks.map(track => track.language)]}
           value={activeLanguage ?? 'off'}
@@ -55,7 +54,7 @@ export const CaptionsChip: FC<Props> = ({ tracks }) => {
           onChange={choice => dispatch(captionsChosen({ size: choice }))}
         />
         <CaptionText text={t('player.captions.sample')} />
-      </PlayerSheet>
+      </Sheet>
     </>
   );
 };

@@ -7,10 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useScreenShape } from '../../hooks/player/useScreenShape';
 import { useWords } from '../../hooks/useWords';
-import { AppText, Button, IconDisc } from '../common';
+import { AppText, Button, IconDisc, Sheet } from '../common';
 import { NextLessonButton } from '../courses/NextLessonButton';
 import { WeekCard } from '../goals/WeekCard';
-import { PlayerSheet } from './PlayerSheet';
 
 interface Props {
   card: ContentCard;
@@ -33,7 +32,7 @@ export const CompletionSheet: FC<Props> = ({
   const minutes = hasSession ? minutesOf(secondsPlayed) : 0;
 
   return (
-    <PlayerSheet
+    <Sheet
       open={isFocused}
       title={t('player.completion.title')}
       footer={
@@ -66,7 +65,7 @@ export const CompletionSheet: FC<Props> = ({
         </AppText>
       </View>
       <WeekCard gainedMinutes={minutes} />
-    </PlayerSheet>
+    </Sheet>
   );
 };
 

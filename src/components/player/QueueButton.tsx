@@ -5,8 +5,7 @@ import { useCardWords } from '../../hooks/catalog/useCardWords';
 import type { Queue } from '../../hooks/player/useQueue';
 import { useWords } from '../../hooks/useWords';
 import { Poster } from '../catalog/Poster';
-import { Card, Icon, IconButton, ListRow } from '../common';
-import { PlayerSheet } from './PlayerSheet';
+import { Card, Icon, IconButton, ListRow, Sheet } from '../common';
 
 interface Props {
   queue: Queue;
@@ -25,7 +24,7 @@ export const QueueButton: FC<Props> = ({ queue, onChoose }) => {
         label={t('player.queue.title')}
         onPress={() => setOpen(true)}
       />
-      <PlayerSheet
+      <Sheet
         open={open}
         title={queue.name ?? t('player.queue.title')}
         onClose={() => setOpen(false)}
@@ -55,7 +54,7 @@ export const QueueButton: FC<Props> = ({ queue, onChoose }) => {
             );
           })}
         </Card>
-      </PlayerSheet>
+      </Sheet>
     </>
   );
 };

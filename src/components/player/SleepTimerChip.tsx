@@ -7,8 +7,7 @@ import { useState, type FC } from 'react';
 import { usePlaybackState } from '../../hooks/player/usePlaybackState';
 import { useWords } from '../../hooks/useWords';
 import type { PlaybackController } from '../../services/player/playbackController';
-import { AppText, Chip, Row } from '../common';
-import { PlayerSheet } from './PlayerSheet';
+import { AppText, Chip, Row, Sheet } from '../common';
 
 interface Props {
   controller: PlaybackController;
@@ -42,7 +41,7 @@ export const SleepTimerChip: FC<Props> = ({ controller }) => {
         }
         onPress={() => setOpen(true)}
       />
-      <PlayerSheet open={open} title={title} onClose={() => setOpen(false)}>
+      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
         <AppText tone="muted">{t('player.sleep.description')}</AppText>
         <Row wrap>
           {[...SLEEP_TIMER_OPTIONS, null].map(option => (
@@ -54,7 +53,7 @@ export const SleepTimerChip: FC<Props> = ({ controller }) => {
             />
           ))}
         </Row>
-      </PlayerSheet>
+      </Sheet>
     </>
   );
 };

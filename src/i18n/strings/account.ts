@@ -106,7 +106,7 @@ const en = {
     chosen_one: '{{count}} chosen',
     chosen_other: '{{count}} chosen',
     download: 'Download my data',
-    downloadLine: 'Everything we store about you, in one file',
+    downloadLine: 'Everything we store about you',
     downloading: 'Preparing your file…',
     signOut: 'Sign out',
   },
@@ -125,7 +125,7 @@ const en = {
     title: 'Delete account',
     question: 'Delete your account?',
     warning:
-      'Your practice history, saved classes, playlists, goals, certificates and CEU credits are erased at once. This can’t be undone.',
+      'Your practice history, saved classes, playlists, goals, certificates and CEU hours are erased at once. This can’t be undone.',
     store:
       'This does not cancel a subscription. To stop being charged, you must cancel it in the store.',
     type: 'Type {{word}} to confirm',
@@ -257,7 +257,7 @@ const es: typeof en = {
     chosen_one: '{{count}} elegida',
     chosen_other: '{{count}} elegidas',
     download: 'Descargar mis datos',
-    downloadLine: 'Todo lo que guardamos de ti, en un archivo',
+    downloadLine: 'Todo lo que guardamos de ti',
     downloading: 'Preparando tu archivo…',
     signOut: 'Cerrar sesión',
   },
@@ -276,7 +276,7 @@ const es: typeof en = {
     title: 'Eliminar cuenta',
     question: '¿Eliminar tu cuenta?',
     warning:
-      'Tu historial de práctica, clases guardadas, listas, metas, certificados y créditos CEU se borran al instante. No se puede deshacer.',
+      'Tu historial de práctica, clases guardadas, listas, metas, certificados y horas CEU se borran al instante. No se puede deshacer.',
     store:
       'Esto no cancela tu suscripción. Para que dejen de cobrarte, debes cancelarla en la tienda.',
     type: 'Escribe {{word}} para confirmar',

@@ -28,7 +28,13 @@ export const CATALOG_SCENARIOS = {
     },
     crash: {
       path: '/home',
-      prepare: ({ override }) => override('/for-you', () => ({ items: [{}] })),
+      async prepare({ page, override }) {
+        // React logs the intentional render error.
+        await page.addInitScript(() => {
+          console.error = () => {};
+        });
+        await override('/for-you', () => ({ items: [{}] }));
+      },
       expected: 'common.crash.title',
     },
   },
