@@ -67,7 +67,12 @@ export const FitResult: FC<FitQuery> = wish => {
         icon="play"
         label={t('home.fit.playAll')}
         onPress={() =>
-          navigation.navigate(SCREENS.player, { id, queue, queueName: name })
+          navigation.navigate(SCREENS.player, {
+            id,
+            startSec: 0,
+            queue,
+            queueName: name,
+          })
         }
       />
       <Button

@@ -31,6 +31,7 @@ export const PlayAllButton: FC<Props> = ({ playlist, cards }) => {
     if (firstPlayable) {
       navigation.navigate(SCREENS.player, {
         id: firstPlayable.id,
+        startSec: 0,
         queue: availableItems.map(({ id }) => id),
         queueName: playlist.name,
       });
