@@ -35,8 +35,6 @@ export const api = createApi({
   tagTypes: ['Gated', 'Learning'] satisfies Tag[],
   keepUnusedDataFor: 7 * 24 * 60 * 60,
   refetchOnMountOrArgChange: 30,
-  refetchOnReconnect: true,
-  refetchOnFocus: true,
   extractRehydrationInfo: action =>
     cacheRestored.match(action) ? action.payload : undefined,
   endpoints: () => ({}),

@@ -1,4 +1,6 @@
 import { followMembership } from './account/followMembership';
+import { limitQueryCache } from './cache/limitQueryCache';
+import { refetchActiveQueries } from './cache/refetchActiveQueries';
 import { keepVocabulary } from './catalog/keepVocabulary';
 import { followConnection } from './connection/followConnection';
 import { keepLearning } from './learning/keepLearning';
@@ -9,6 +11,8 @@ import type { Effect } from './types';
 
 export const EFFECTS: Effect[] = [
   followConnection,
+  refetchActiveQueries,
+  limitQueryCache,
   followMembership,
   syncEntitlement,
   keepVocabulary,

@@ -3,6 +3,7 @@ import { api } from '../services/api';
 import type { Extra } from '../services/extra';
 import { createAccountHttp } from '../services/http/createAccountHttp';
 import { createHttp } from '../services/http/createHttp';
+import { prefetchHome } from './cache/prefetchHome';
 import { EFFECTS } from './effects';
 import { createPersistence } from './persistence';
 import { rootReducer } from './rootReducer';
@@ -75,6 +76,7 @@ export const openAccountStore = async (
     store.dispatch(firstAction);
   }
   const stops = [stopStoring, ...EFFECTS.map(start => start(store, extra))];
+  store.dispatch(prefetchHome);
 
   return {
     userId,

@@ -12,4 +12,6 @@ export const createTestStore = extra =>
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

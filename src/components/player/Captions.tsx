@@ -24,7 +24,7 @@ export const Captions: FC<Props> = ({ controller, tracks }) => {
     data: cues = [],
     isError,
     refetch,
-  } = useCaptionsQuery(track?.url ?? skipToken, { refetchOnFocus: false });
+  } = useCaptionsQuery(track?.url ?? skipToken);
   const text = usePlaybackState(controller, state =>
     getCaptionText(cues, state.positionSec),
   );

@@ -1,6 +1,8 @@
 import type { ContentCard } from '@remanso/core/model/catalog';
-import { selectAccount } from '../../store/account/accountSlice';
-import { selectAvoidedPoses } from '../../store/catalog/selectors';
+import {
+  selectAvoidedPoses,
+  selectHiddenPoses,
+} from '../../store/catalog/selectors';
 import { useAppSelector } from '../useStore';
 
 /** The poses of a class that the member prefers to leave out. */
@@ -9,9 +11,5 @@ export const useAvoidedIn = (card: ContentCard): string[] => {
   return card.poses.filter(pose => avoided.has(pose));
 };
 
-/** A search's `without`, while the member hides such classes. */
 export const useHiddenPoses = (): string[] | undefined =>
-  useAppSelector(state => {
-    const { avoided, hideAvoided } = selectAccount(state)!.user;
-    return hideAvoided && avoided.length > 0 ? avoided : undefined;
-  });
+  useAppSelector(selectHiddenPoses);

@@ -20,7 +20,7 @@ interface FitPlanning {
 export const useFitPlan = (wish: FitQuery): FitPlanning => {
   const { t } = useWords();
   const toast = useToast();
-  const first = useFitQuery(wish, { refetchOnFocus: false });
+  const first = useFitQuery(wish, { refetchOnMountOrArgChange: true });
   const [ask, { isFetching }] = useLazyFitQuery();
   const [swapped, setSwapped] = useState<{ plan: FitPlan; skip: string[] }>();
   const plan = swapped?.plan ?? first.data;

@@ -11,6 +11,5 @@ export const usePrefetchStream = (card: ContentCard | undefined): void => {
   const member = useIsMember();
   StreamService.endpoints.stream.useQuerySubscription(
     card && isPlayable(card, member) ? { id: card.id, language } : skipToken,
-    { refetchOnFocus: false },
   );
 };

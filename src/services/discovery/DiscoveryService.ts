@@ -20,7 +20,7 @@ const latestOnly = {
   }) => currentArg !== previousArg,
 };
 
-const DiscoveryService = api.injectEndpoints({
+export const DiscoveryService = api.injectEndpoints({
   endpoints: build => ({
     forYou: build.query<List<Recommendation>, number>({
       query: hour => ({ url: '/for-you', params: { hour } }),
@@ -36,7 +36,6 @@ const DiscoveryService = api.injectEndpoints({
         url: '/fit',
         params: { ...rest, keep: keep?.join(), skip: skip?.join() },
       }),
-      keepUnusedDataFor: 0,
     }),
   }),
 });

@@ -9,4 +9,6 @@ export const followMembership: Effect = store =>
     store,
     state => selectAccount(state)?.entitlement.status,
     () => store.dispatch(api.util.invalidateTags(['Gated'])),
+    // Loading the account for the first time is not a change.
+    previousStatus => previousStatus === undefined,
   );

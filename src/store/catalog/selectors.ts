@@ -15,3 +15,11 @@ export const selectAvoidedPoses = createSelector(
   [(state: RootState) => selectAccount(state)?.user.avoided, selectTerms],
   (avoided, terms) => posesAmong(avoided ?? [], Object.values(terms)),
 );
+
+/** The `without` parameter of a search, if the member hides classes with avoided poses. */
+export const selectHiddenPoses = (state: RootState): string[] | undefined => {
+  const user = selectAccount(state)?.user;
+  return user?.hideAvoided && user.avoided.length > 0
+    ? user.avoided
+    : undefined;
+};

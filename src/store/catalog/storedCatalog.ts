@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { QueryStatus } from '@reduxjs/toolkit/query';
+import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
 import mapValues from 'lodash/mapValues';
 import orderBy from 'lodash/orderBy';
 import pickBy from 'lodash/pickBy';
@@ -17,12 +17,24 @@ const UNPERSISTED_ENDPOINTS = ['stream', 'captions'];
 
 type Queries = ApiCache['queries'];
 
+/** A restored search refetches only its first page, and its later pages would evict other screens. */
+const dropLaterPages = (entry: Queries[string]): Queries[string] => {
+  if (entry?.endpointName !== 'search') {
+    return entry;
+  }
+  const { pages, pageParams } = entry.data as InfiniteData<unknown, unknown>;
+  return {
+    ...entry,
+    data: { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) },
+  } as Queries[string];
+};
+
 /** Keeps the newest entries that fit in MAX_JSON_LENGTH. */
 const trimQueries = (queries: Queries): Queries => {
   const trimmed: Queries = {};
   let remainingLength = MAX_JSON_LENGTH;
   const entries = orderBy(
-    Object.entries(queries),
+    Object.entries(mapValues(queries, dropLaterPages)),
     ([, entry]) => entry?.fulfilledTimeStamp,
     'desc',
   );
