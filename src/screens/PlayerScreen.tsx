@@ -10,7 +10,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/screens';
 import { createSharedAudioPlayer } from '../services/player/sharedAudioPlayer';
 import { selectCard } from '../store/catalog/cardsSlice';
-import { FixedColors } from '../theme';
+import { ColorsContext } from '../theme';
 import { PLAYER_COLORS, PLAYER_GRADIENT } from '../theme/player';
 
 /** Owns the state that persists across the items of Play all. */
@@ -37,7 +37,7 @@ export const PlayerScreen: FC<ScreenProps<'Player'>> = ({
   };
 
   return (
-    <FixedColors value={PLAYER_COLORS}>
+    <ColorsContext value={PLAYER_COLORS}>
       <Gradient colors={PLAYER_GRADIENT} style={styles.screen}>
         <StatusBar barStyle="light-content" />
         {card ? (
@@ -56,7 +56,7 @@ export const PlayerScreen: FC<ScreenProps<'Player'>> = ({
           <CardLoader id={params.id} />
         )}
       </Gradient>
-    </FixedColors>
+    </ColorsContext>
   );
 };
 

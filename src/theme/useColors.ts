@@ -3,13 +3,14 @@ import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Colors } from './colors';
 
-/** Holds everything under it to one theme, whatever the system's. */
-export const FixedColors = createContext<Colors | null>(null);
+/** `App` provides the system's theme. A nested provider overrides it. */
+export const ColorsContext = createContext<Colors>(LIGHT);
 
-export const useColors = (): Colors => {
-  const scheme = useColorScheme();
-  return use(FixedColors) ?? (scheme === 'dark' ? DARK : LIGHT);
-};
+/** Adds an Appearance listener, so only `App` calls it. */
+export const useSystemColors = (): Colors =>
+  useColorScheme() === 'dark' ? DARK : LIGHT;
+
+export const useColors = (): Colors => use(ColorsContext);
 
 /** Makes a hook that gives a style sheet in the current theme. */
 export const themedStyles = <T extends StyleSheet.NamedStyles<T>>(

@@ -1,14 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Sheet } from '../../src/components/common/Sheet';
+import { WordsContext } from '../../src/hooks/useWords';
 import { createI18n } from '../../src/i18n/createI18n';
+import { createWords } from '../../src/i18n/createWords';
 
-const i18n = createI18n('en');
+const words = createWords(createI18n('en').t, 'en');
 
 const TestSheet = props => (
-  <I18nextProvider i18n={i18n}>
+  <WordsContext value={words}>
     <Sheet open onClose={() => {}} {...props} />
-  </I18nextProvider>
+  </WordsContext>
 );
 
 const SiblingSheets = ({ isFirstMounted = true, isFirstOpen = true }) => (

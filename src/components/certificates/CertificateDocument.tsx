@@ -2,7 +2,7 @@ import type { Certificate } from '@remanso/core/model/learning';
 import type { FC, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { FixedColors, LIGHT } from '../../theme';
+import { ColorsContext, LIGHT } from '../../theme';
 import { Logo, Row } from '../common';
 import { CertificateBorder } from './CertificateBorder';
 import { CertificateFields } from './CertificateFields';
@@ -30,9 +30,9 @@ export const CertificateDocument: FC<Props> = ({
     <View collapsable={false} style={[styles.page, style]} {...viewProps}>
       <View style={styles.body}>
         <Row gap={14} style={styles.brand}>
-          <FixedColors value={LIGHT}>
+          <ColorsContext value={LIGHT}>
             <Logo size={60} />
-          </FixedColors>
+          </ColorsContext>
           <CertificateText fontSize={34} font="extraBold" color="brand">
             Remanso
           </CertificateText>
