@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FilterName } from '@remanso/core/model/search';
-import { useCallback, useState, type FC } from 'react';
+import { memo, useCallback, useState, type FC } from 'react';
 import { ResultList } from '../components/catalog/ResultList';
 import { EmptyNotice, Page, TabTitle } from '../components/common';
 import { FilterChips } from '../components/explore/FilterChips';
@@ -8,15 +8,18 @@ import { FilterSheet } from '../components/explore/FilterSheet';
 import { SearchBox } from '../components/explore/SearchBox';
 import { SortBar } from '../components/explore/SortBar';
 import { WaysIn } from '../components/explore/WaysIn';
-import { useExploreQuery } from '../hooks/explore/useExploreQuery';
+import {
+  useExploreQuery,
+  type ExploreQuery,
+} from '../hooks/explore/useExploreQuery';
 import { useAppDispatch } from '../hooks/useStore';
 import { useWords } from '../hooks/useWords';
 import { searchKept, searchStarted } from '../store/explore/exploreSlice';
 
-export const ExploreScreen: FC = () => {
+/** Memoized, so that a keystroke renders only the search box until the debounced query changes. */
+const ExplorePage: FC<ExploreQuery> = memo(({ query, searching }) => {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const { query, searching } = useExploreQuery();
   const [sheet, setSheet] = useState<{ open: boolean; only?: FilterName }>({
     open: false,
   });
@@ -68,4 +71,9 @@ export const ExploreScreen: FC = () => {
       />
     </Page>
   );
+});
+
+export const ExploreScreen: FC = () => {
+  const { query, searching } = useExploreQuery();
+  return <ExplorePage query={query} searching={searching} />;
 };

@@ -1,5 +1,5 @@
 import type { ContentCard } from '@remanso/core/model/catalog';
-import type { FC, ReactNode } from 'react';
+import { memo, type FC, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { useOpenItem } from '../../hooks/catalog/useOpenItem';
@@ -21,43 +21,47 @@ interface Props {
 }
 
 /** A card for a row that scrolls sideways. */
-export const ContentTile: FC<Props> = ({ card, reason, percent, action }) => {
-  const styles = useStyles();
-  const words = useCardWords();
-  const open = useOpenItem();
-  const { t } = useWords();
-  const timeLeft = useTimeLeft(card);
-  const progressLabel =
-    percent === undefined
-      ? timeLeft
-      : t('home.percent', { percent: Math.round(percent) });
-  return (
-    <View style={styles.tile}>
-      <Touchable style={styles.body} onPress={() => open(card)}>
-        <CardPoster card={card} percent={percent} style={styles.poster} />
-        <View style={styles.words}>
-          {!!reason && (
-            <AppText variant="tag" tone="brand" numberOfLines={2}>
-              {reason}
+export const ContentTile: FC<Props> = memo(
+  ({ card, reason, percent, action }) => {
+    const styles = useStyles();
+    const words = useCardWords();
+    const open = useOpenItem();
+    const { t } = useWords();
+    const timeLeft = useTimeLeft(card);
+    const progressLabel =
+      percent === undefined
+        ? timeLeft
+        : t('home.percent', { percent: Math.round(percent) });
+    return (
+      <View style={styles.tile}>
+        <Touchable style={styles.body} onPress={() => open(card)}>
+          <CardPoster card={card} percent={percent} style={styles.poster} />
+          <View style={styles.words}>
+            {!!reason && (
+              <AppText variant="tag" tone="brand" numberOfLines={2}>
+                {reason}
+              </AppText>
+            )}
+            <AppText variant="strong" numberOfLines={2}>
+              {words.title(card)}
             </AppText>
-          )}
-          <AppText variant="strong" numberOfLines={2}>
-            {words.title(card)}
-          </AppText>
-          <View style={styles.besideAction}>
-            <AppText variant="caption" tone="muted">
-              {words.kind(card)} · {progressLabel ?? words.length(card)}
-            </AppText>
-            <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {card.teacherName}
-            </AppText>
+            <View style={styles.besideAction}>
+              <AppText variant="caption" tone="muted">
+                {words.kind(card)} · {progressLabel ?? words.length(card)}
+              </AppText>
+              <AppText variant="caption" tone="muted" numberOfLines={1}>
+                {card.teacherName}
+              </AppText>
+            </View>
           </View>
+        </Touchable>
+        <View style={styles.action}>
+          {action ?? <SaveButton card={card} />}
         </View>
-      </Touchable>
-      <View style={styles.action}>{action ?? <SaveButton card={card} />}</View>
-    </View>
-  );
-};
+      </View>
+    );
+  },
+);
 
 const useStyles = themedStyles(colors => ({
   tile: {

@@ -1,6 +1,6 @@
 import type { FilterName } from '@remanso/core/model/search';
 import orderBy from 'lodash/orderBy';
-import { useState, type FC } from 'react';
+import { memo, useState, type FC } from 'react';
 import { useFilterOptions } from '../../hooks/explore/useFilterOptions';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
@@ -16,8 +16,8 @@ interface Props {
 }
 
 /** One filter's values, each with how many results it would give. */
-export const FilterGroup: FC<Props> = ({ name, counts, unfolded }) => {
-  const { t, language } = useWords();
+export const FilterGroup: FC<Props> = memo(({ name, counts, unfolded }) => {
+  const { t, formatNumber } = useWords();
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(
     (state): string[] | undefined => state.explore.choices[name],
@@ -47,7 +47,7 @@ export const FilterGroup: FC<Props> = ({ name, counts, unfolded }) => {
         <Chip
           key={value}
           label={label}
-          note={count?.toLocaleString(language)}
+          note={count === undefined ? undefined : formatNumber(count)}
           icon={exclusive ? 'star-four-points' : undefined}
           selected={selected}
           disabled={count === 0 && !selected}
@@ -63,4 +63,4 @@ export const FilterGroup: FC<Props> = ({ name, counts, unfolded }) => {
       )}
     </Row>
   );
-};
+});

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTeachers } from '../../hooks/catalog/useTeachers';
 import { useWords } from '../../hooks/useWords';
 import { SCREENS } from '../../navigation/screens';
-import { useTeachersQuery } from '../../services/catalog/CatalogService';
 import { Portrait } from '../catalog/Portrait';
 import { AppText, Section, Strip, Touchable } from '../common';
 
 export const TeacherStrip: FC = () => {
   const { t } = useWords();
   const navigation = useNavigation();
-  const teachers = Object.values(useTeachersQuery().data ?? {}).filter(
+  const teachers = Object.values(useTeachers() ?? {}).filter(
     teacher => teacher.classCount > 0,
   );
   if (teachers.length === 0) {

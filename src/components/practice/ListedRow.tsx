@@ -3,6 +3,7 @@ import type { ComponentProps, FC } from 'react';
 import { useCards } from '../../hooks/catalog/useCards';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
+import { selectCard } from '../../store/catalog/cardsSlice';
 import { selectIsOnline } from '../../store/connection/selectors';
 import { ContentRow } from '../catalog/ContentRow';
 import { Note, Skeleton } from '../common';
@@ -14,17 +15,13 @@ interface Props extends Omit<ComponentProps<typeof ContentRow>, 'card'> {
   index: number;
 }
 
-/** Renders the card of `ids[index]`. Rows in the same batch share one request. */
-export const ListedRow: FC<Props> = ({ ids, index, ...row }) => {
+/** Fetches the missing cards of its batch. Placeholders in the same batch share one request. */
+const RowPlaceholder: FC<Props> = ({ ids, index, ...row }) => {
   const { t } = useWords();
   const isOnline = useAppSelector(selectIsOnline);
-  const offset = index % BATCH_SIZE;
-  const batchStart = index - offset;
-  const card = useCards(ids.slice(batchStart, batchStart + BATCH_SIZE))[offset];
+  const batchStart = index - (index % BATCH_SIZE);
+  useCards(ids.slice(batchStart, batchStart + BATCH_SIZE));
 
-  if (card) {
-    return <ContentRow card={card} {...row} />;
-  }
   return isOnline ? (
     <Skeleton height={row.compact ? 80 : undefined} />
   ) : (
@@ -32,5 +29,15 @@ export const ListedRow: FC<Props> = ({ ids, index, ...row }) => {
       icon="wifi-off"
       text={compact([row.line, t('practice.notOnPhone')]).join('\n')}
     />
+  );
+};
+
+/** Renders the card of `ids[index]`. */
+export const ListedRow: FC<Props> = ({ ids, index, ...row }) => {
+  const card = useAppSelector(state => selectCard(state, ids[index]!));
+  return card ? (
+    <ContentRow card={card} {...row} />
+  ) : (
+    <RowPlaceholder ids={ids} index={index} {...row} />
   );
 };

@@ -4,7 +4,7 @@ import { useHiddenPoses } from '../catalog/useAvoided';
 import { useDebounced } from '../useDebounced';
 import { useAppSelector } from '../useStore';
 
-interface ExploreQuery {
+export interface ExploreQuery {
   query: ContentQuery;
   /** False while nothing is typed or chosen. */
   searching: boolean;

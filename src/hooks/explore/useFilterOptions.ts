@@ -2,7 +2,7 @@ import { BENEFITS, CONTENT_TYPES, LEVELS } from '@remanso/core/model/catalog';
 import { LANGUAGES } from '@remanso/core/model/language';
 import { DURATION_BUCKETS, type FilterName } from '@remanso/core/model/search';
 import { useMemo } from 'react';
-import { useTeachersQuery } from '../../services/catalog/CatalogService';
+import { useTeachers } from '../catalog/useTeachers';
 import { useVocabulary } from '../catalog/useVocabulary';
 import { useWords } from '../useWords';
 
@@ -20,7 +20,7 @@ const named = <Value extends string>(
 export const useFilterOptions = (): Record<FilterName, FilterOption[]> => {
   const { t, pick } = useWords();
   const { terms } = useVocabulary();
-  const { data: teachers } = useTeachersQuery();
+  const teachers = useTeachers();
 
   return useMemo(
     () => ({

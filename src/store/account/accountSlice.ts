@@ -1,7 +1,13 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  isAnyOf,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Account } from '@remanso/core/model/account';
 import type { Language } from '@remanso/core/model/language';
 import type { Entitlement } from '@remanso/core/model/membership';
+import isEqual from 'lodash/isEqual';
 import { AccountService } from '../../services/account/AccountService';
 import type { SignOutReason } from '../../services/extra';
 
@@ -53,7 +59,10 @@ export const accountSlice = createSlice({
         removePhone.matchFulfilled,
       ),
       (state, { payload }) => {
-        state.current = payload;
+        // A new reference would re-render every card.
+        if (!isEqual(original(state)!.current, payload)) {
+          state.current = payload;
+        }
       },
     ),
   selectors: {
