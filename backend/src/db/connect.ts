@@ -1,9 +1,7 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { once } from 'lodash-es';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { isQueryTimeout } from './outage';
 
 /** The pool or a transaction: a query runs on either. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -35,29 +33,17 @@ export const CONNECTION_OPTIONS: pg.ClientConfig = {
 const createDatabase = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' });
 
-/**
- * Replaces Drizzle's pooled transactions, which leak the connection when `begin`
- * fails, and return it to the pool with its transaction open after a timeout.
- */
+/** Replaces Drizzle's pooled transactions, which leak the connection when `begin` fails. */
 const createTransactionRunner = (pool: pg.Pool): Database['transaction'] => {
   const databases = new WeakMap<pg.PoolClient, Database>();
   pool.on('connect', client => databases.set(client, createDatabase(client)));
 
   return async (runQueries, config) => {
     const client = await pool.connect();
-    const releaseClient = once(client.release);
-    const destroyOnTimeout = (error: Error): never => {
-      if (isQueryTimeout(error)) {
-        releaseClient(error);
-      }
-      throw error;
-    };
-    // The inner handler keeps Drizzle's `rollback` from waiting for a second timeout.
     return databases
       .get(client)!
-      .transaction(tx => runQueries(tx).catch(destroyOnTimeout), config)
-      .catch(destroyOnTimeout)
-      .finally(releaseClient);
+      .transaction(runQueries, config)
+      .finally(() => client.release());
   };
 };
 
@@ -74,6 +60,9 @@ export const connect = (
     connectionString,
     max: maxConnections,
     query_timeout: timeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+    // Only in pipeline mode does `query_timeout` destroy the connection. Otherwise
+    // it returns to the pool with its query pending and its transaction open.
+    pipeline: true,
     async onConnect(client) {
       client.on('error', logConnectionError);
       // Not startup parameters, which connection poolers may reject.
