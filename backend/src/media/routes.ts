@@ -37,14 +37,14 @@ export const mediaRoutes = (context: Context): Route[] => {
       method: 'get',
       path: '/media/:token/recordings/:name/*file',
       access: 'public',
-      params: signed.shape({ file: array(text(255).required()).required() }),
+      params: signed.shape({ file: array(text(255).defined()).required() }),
       handle({ params: { token, name, file }, res }) {
         const asset = `recordings/${name}`;
         admit(token, asset);
         return sendFile(
           res,
           folder(asset),
-          file.join('/'),
+          join(...file),
           `private, ${IMMUTABLE}`,
         );
       },
