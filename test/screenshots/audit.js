@@ -78,10 +78,26 @@ const findTextDefects = () => {
   return defects;
 };
 
+/** Runs in the page. Finds text that pushes itself or a sibling out of their parent. */
+const findOverflowingText = () => {
+  const overflowsParent = element => {
+    const { position, marginRight } = getComputedStyle(element);
+    const right =
+      element.getBoundingClientRect().right + parseFloat(marginRight);
+    const parentRight = element.parentElement.getBoundingClientRect().right;
+    return position !== 'absolute' && right > parentRight + 1;
+  };
+  return [...document.querySelectorAll('[dir=auto]')]
+    .map(text => text.parentElement)
+    .filter(parent => [...parent.children].some(overflowsParent))
+    .map(parent => `"${parent.textContent}" overflows its parent`);
+};
+
 /** Returns a description of each accessibility or text defect on the current screen. */
 export const auditScreen = async page => [
   ...(await findAxeViolations(page)),
   ...(await page.evaluate(findControlDefects)),
   ...(await page.evaluate(findUnlabeledGraphics)),
   ...(await page.evaluate(findTextDefects)),
+  ...(await page.evaluate(findOverflowingText)),
 ];

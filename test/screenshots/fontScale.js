@@ -1,5 +1,9 @@
 /** Runs in the page. Scales each Text and TextInput as it mounts, as a phone does. */
 const scaleMountedText = fontScale => {
+  // The article frame is sized by its own CSS, and blocks scripts.
+  if (window !== window.top) {
+    return;
+  }
   const scaledElements = new WeakSet();
 
   // react-native-web drops both props, so they are read from the React tree.

@@ -64,15 +64,15 @@ const openScenario = async (page, language, scenario) => {
       .first(),
   ).toBeVisible();
 
-  if (network === 'offline') {
-    await page.context().setOffline(true);
-  }
   if (scenario.expected !== 'common.loading') {
     await expect(
       page.getByRole('progressbar', { name: t('common.loading') }).first(),
     ).not.toBeInViewport();
   }
   await page.evaluate(() => document.fonts.ready);
+  if (network === 'offline') {
+    await page.context().setOffline(true);
+  }
 };
 
 /** Adds the `fontScale` option, and a fixture that brings the app to a scenario's state. */

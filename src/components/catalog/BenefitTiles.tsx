@@ -1,15 +1,24 @@
 import { BENEFITS, type Benefit } from '@remanso/core/model/catalog';
 import type { FC } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useWords } from '../../hooks/useWords';
-import { BENEFIT_COLORS, RADII, SHADOWS, SPACE } from '../../theme';
+import {
+  BENEFIT_COLORS,
+  MAX_FONT_SCALES,
+  RADII,
+  SHADOWS,
+  SPACE,
+} from '../../theme';
 import { AppText, Icon } from '../common';
 import { BENEFIT_ICONS } from './icons';
+
+/** The longest word of any tile's label, at font scale 1. */
+const LONGEST_WORD_WIDTH = 96;
 
 interface TileProps {
   benefit: Benefit;
@@ -19,6 +28,10 @@ interface TileProps {
 
 const Tile: FC<TileProps> = ({ benefit, chosen, onPress }) => {
   const { t } = useWords();
+  const { fontScale } = useWindowDimensions();
+  const minWidth =
+    LONGEST_WORD_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.strong) +
+    2 * SPACE.cards;
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -31,7 +44,7 @@ const Tile: FC<TileProps> = ({ benefit, chosen, onPress }) => {
     <Pressable
       role={choosable ? 'checkbox' : 'button'}
       aria-checked={chosen}
-      style={styles.cell}
+      style={[styles.cell, { minWidth }]}
       onPressIn={() => scaleTo(0.96)}
       onPressOut={() => scaleTo(1)}
       onPress={() => onPress(benefit)}

@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import type { FC, ReactElement, RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useColumnMargin } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 
 const Gap: FC = () => <View style={styles.gap} />;
@@ -12,20 +13,28 @@ const Gap: FC = () => <View style={styles.gap} />;
 /** A long list of cards, with the page's spacing, for a `<Page fixed>`. */
 export const CardList = <Item,>(
   props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
-): ReactElement => (
-  <FlashList
-    keyboardDismissMode="on-drag"
-    keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={{ disabled: true }}
-    ItemSeparatorComponent={Gap}
-    contentContainerStyle={styles.content}
-    {...props}
-  />
-);
+): ReactElement => {
+  // On a tablet the list spans the window, so that it does not clip a Strip.
+  const margin = useColumnMargin();
+  return (
+    <FlashList
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Gap}
+      style={{ marginHorizontal: -margin }}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: margin + SPACE.gutter },
+      ]}
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   content: {
-    paddingHorizontal: SPACE.gutter,
+    flexGrow: 1,
     paddingTop: SPACE.chips,
     paddingBottom: SPACE.gutter,
   },

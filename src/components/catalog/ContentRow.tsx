@@ -29,6 +29,7 @@ export const ContentRow: FC<Props> = memo(
     const words = useCardWords();
     const open = useOpenItem();
     const isTextOversized = useIsTextOversized();
+    const isDense = compact || isTextOversized;
 
     return (
       <Row gap={0} style={styles.card}>
@@ -41,13 +42,13 @@ export const ContentRow: FC<Props> = memo(
             card={card}
             style={[
               styles.poster,
-              (compact || isTextOversized) && styles.smallPoster,
+              isDense && styles.smallPoster,
               card.withdrawn && styles.faded,
             ]}
           />
           <Fill>
             <AppText
-              variant={compact ? 'label' : 'strong'}
+              variant={isDense ? 'label' : 'strong'}
               tone={card.withdrawn ? 'muted' : 'ink'}
               numberOfLines={isTextOversized ? 4 : 2}
             >

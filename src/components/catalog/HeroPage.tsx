@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type FC, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useColumnMargin } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
-import { SHADOWS, SPACE, TOUCH_TARGET, themedStyles } from '../../theme';
+import { RADII, SHADOWS, SPACE, TOUCH_TARGET, themedStyles } from '../../theme';
 import { IconButton, Page, TopBar } from '../common';
 
 const BACK_BUTTON_BOTTOM = SPACE.cards + TOUCH_TARGET;
@@ -18,6 +19,7 @@ export const HeroPage: FC<Props> = ({ title, hero, children }) => {
   const styles = useStyles();
   const { t } = useWords();
   const navigation = useNavigation();
+  const isHeroInset = useColumnMargin() > 0;
   const heroHeight = useRef(Infinity);
   const [isPastHero, setIsPastHero] = useState(false);
 
@@ -37,7 +39,7 @@ export const HeroPage: FC<Props> = ({ title, hero, children }) => {
           raised
           icon="arrow-left"
           label={t('common.back')}
-          style={styles.backButton}
+          style={[styles.backButton, isHeroInset && styles.insetBackButton]}
           onPress={navigation.goBack}
         />
       )}
@@ -47,6 +49,7 @@ export const HeroPage: FC<Props> = ({ title, hero, children }) => {
         onScroll={handleScroll}
       >
         <View
+          style={isHeroInset && styles.insetHero}
           onLayout={({ nativeEvent }) => {
             heroHeight.current = nativeEvent.layout.height;
           }}
@@ -72,6 +75,13 @@ const useStyles = themedStyles(colors => ({
     top: SPACE.cards,
     left: SPACE.padding,
     zIndex: 1,
+  },
+  insetBackButton: { margin: SPACE.gutter },
+  insetHero: {
+    margin: SPACE.gutter,
+    marginBottom: 0,
+    borderRadius: RADII.hero,
+    overflow: 'hidden',
   },
   content: { gap: SPACE.gutter, padding: SPACE.gutter },
 }));

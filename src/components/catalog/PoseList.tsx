@@ -6,6 +6,7 @@ import { useAvoidedIn } from '../../hooks/catalog/useAvoided';
 import { useCardWords } from '../../hooks/catalog/useCardWords';
 import { usePlay } from '../../hooks/catalog/usePlay';
 import { useVocabulary } from '../../hooks/catalog/useVocabulary';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
 import {
   AppText,
@@ -30,6 +31,7 @@ export const PoseList: FC<Props> = ({ item }) => {
   const { terms, nameOf } = useVocabulary();
   const avoided = useAvoidedIn(item);
   const play = usePlay();
+  const isTextOversized = useIsTextOversized();
   const [whole, setWhole] = useState(false);
   const cues: { poseId: string; startSec?: number }[] =
     item.timelines[useCardWords().servedIn(item)] ??
@@ -68,7 +70,7 @@ export const PoseList: FC<Props> = ({ item }) => {
                 {avoided.includes(poseId) && (
                   <Icon name="hand-back-right" size={18} tone="error" />
                 )}
-                {startSec !== undefined && (
+                {startSec !== undefined && !isTextOversized && (
                   <Icon name="play-circle-outline" tone="muted" />
                 )}
               </Row>

@@ -1,4 +1,8 @@
+import type { Term } from '@remanso/core/model/vocabulary';
+import compact from 'lodash/compact';
 import deburr from 'lodash/deburr';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { useState, type FC } from 'react';
 import { useVocabulary } from '../../hooks/catalog/useVocabulary';
@@ -13,12 +17,34 @@ import {
   SearchField,
 } from '../common';
 
-const MAX_FOUND = 5;
+const MAX_RESULTS = 5;
 
-const plain = (text: string): string =>
+const normalizeName = (text: string): string =>
   deburr(text.normalize('NFD'))
     .toLowerCase()
-    .replace(/[^a-z\d|]/g, '');
+    .replace(/[^a-z\d]/g, '');
+
+/** Prefix matches rank first, and shorter names before longer ones. */
+const searchPoses = (poses: Term[], query: string): Term[] => {
+  const matches = poses.flatMap(pose =>
+    compact([
+      pose.id,
+      pose.name.en,
+      pose.name.es,
+      pose.sanskrit,
+      ...pose.aliases,
+    ])
+      .map(normalizeName)
+      .filter(name => name.includes(query))
+      .map(name => ({ pose, name })),
+  );
+  const ranked = sortBy(
+    matches,
+    ({ name }) => !name.startsWith(query),
+    ({ name }) => name.length,
+  );
+  return uniq(ranked.map(({ pose }) => pose)).slice(0, MAX_RESULTS);
+};
 
 interface Props {
   value: string[];
@@ -30,17 +56,11 @@ export const PosePicker: FC<Props> = ({ value, onChange }) => {
   const { t } = useWords();
   const { terms, nameOf } = useVocabulary();
   const [text, setText] = useState('');
-  const wanted = plain(text);
-  const found = Object.values(terms)
-    .filter(
-      ({ id, kind }) => wanted !== '' && kind === 'pose' && !value.includes(id),
-    )
-    .filter(({ id, name, sanskrit, aliases }) =>
-      plain([id, name.en, name.es, sanskrit, ...aliases].join('|')).includes(
-        wanted,
-      ),
-    )
-    .slice(0, MAX_FOUND);
+  const query = normalizeName(text);
+  const unselectedPoses = Object.values(terms).filter(
+    ({ id, kind }) => kind === 'pose' && !value.includes(id),
+  );
+  const found = query === '' ? [] : searchPoses(unselectedPoses, query);
 
   const handleToggle = (id: string): void => {
     setText('');
@@ -54,7 +74,7 @@ export const PosePicker: FC<Props> = ({ value, onChange }) => {
         value={text}
         onChangeText={setText}
       />
-      {wanted !== '' && found.length === 0 && (
+      {query !== '' && found.length === 0 && (
         <AppText tone="muted">{t('explore.noMatches')}</AppText>
       )}
       {found.length > 0 && (

@@ -33,7 +33,7 @@ const buildWavePath = (y: number, amplitude: number): string =>
   `M0 ${y} q${WIDTH / 4} ${-amplitude} ${WIDTH / 2} 0 t${WIDTH / 2} 0 V${HEIGHT} H0 z`;
 
 export const CertificateArt: FC = () => (
-  <Svg width={WIDTH} height={HEIGHT}>
+  <Svg aria-hidden width={WIDTH} height={HEIGHT}>
     {RAY_ANGLES_DEGREES.map((degrees, index) => (
       <Line
         key={degrees}

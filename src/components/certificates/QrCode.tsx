@@ -18,7 +18,7 @@ export const QrCode: FC<Props> = memo(({ text, size }) => {
     row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
   );
   return (
-    <Svg
+    <Svg aria-hidden
       width={size}
       height={size}
       viewBox={`0 0 ${moduleCount} ${moduleCount}`}

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -13,26 +14,29 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-export const EmptyNotice: FC<Props> = ({ icon, title, line, action }) => (
-  <View style={styles.notice}>
-    <IconDisc name={icon} size={96} />
-    <AppText role="heading" variant="section" centered style={styles.spaced}>
-      {title}
-    </AppText>
-    {!!line && (
-      <AppText tone="muted" centered style={styles.line}>
-        {line}
+export const EmptyNotice: FC<Props> = ({ icon, title, line, action }) => {
+  const isTextOversized = useIsTextOversized();
+  return (
+    <View style={styles.notice}>
+      <IconDisc name={icon} size={isTextOversized ? 56 : 96} />
+      <AppText role="heading" variant="section" centered style={styles.spaced}>
+        {title}
       </AppText>
-    )}
-    {action && (
-      <Button
-        label={action.label}
-        style={[styles.spaced, styles.button]}
-        onPress={() => action.onPress()}
-      />
-    )}
-  </View>
-);
+      {!!line && (
+        <AppText tone="muted" centered style={!isTextOversized && styles.line}>
+          {line}
+        </AppText>
+      )}
+      {action && (
+        <Button
+          label={action.label}
+          style={[styles.spaced, styles.button]}
+          onPress={() => action.onPress()}
+        />
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   notice: {

@@ -3,6 +3,7 @@ import { memo, type FC } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFilterOptions } from '../../hooks/explore/useFilterOptions';
 import { useStartSearch } from '../../hooks/explore/useStartSearch';
+import { useColumnMargin } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
 import { useFirstPageQuery } from '../../services/catalog/CatalogService';
 import { SPACE } from '../../theme';
@@ -17,6 +18,7 @@ import { TeacherStrip } from './TeacherStrip';
 /** What Explore offers before anything is typed or chosen. */
 export const WaysIn: FC = memo(() => {
   const { t } = useWords();
+  const margin = useColumnMargin();
   const startSearch = useStartSearch();
   const styleCounts = useFirstPageQuery({ facets: true }).data?.facets?.style;
   const exclusives = useFilterOptions().style.filter(style => style.exclusive);
@@ -25,7 +27,11 @@ export const WaysIn: FC = memo(() => {
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      style={{ marginHorizontal: -margin }}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: margin + SPACE.gutter },
+      ]}
     >
       <RecentSearches />
       <Section title={t('explore.need')}>
@@ -71,5 +77,5 @@ export const WaysIn: FC = memo(() => {
 });
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sections, padding: SPACE.gutter },
+  content: { gap: SPACE.sections, paddingVertical: SPACE.gutter },
 });

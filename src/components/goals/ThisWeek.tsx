@@ -1,6 +1,7 @@
 import type { Streaks, Week } from '@remanso/core/model/goals';
 import type { FC } from 'react';
 import { useWeekWords } from '../../hooks/practice/useWeekWords';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
 import { SPACE, themedStyles } from '../../theme';
 import { AppText, Button, Card, Fill, Row, Tag } from '../common';
@@ -16,11 +17,12 @@ export const ThisWeek: FC<Props> = ({ week, streaks, onEditGoal }) => {
   const styles = useStyles();
   const { t } = useWords();
   const words = useWeekWords();
+  const isTextOversized = useIsTextOversized();
   return (
     <Card style={styles.card}>
-      <Row gap={SPACE.padding}>
+      <Row wrap={isTextOversized} gap={SPACE.padding}>
         <GoalRing large week={week} />
-        <Fill style={styles.words}>
+        <Fill style={[styles.words, isTextOversized && styles.largeWords]}>
           <AppText variant="caption" tone="muted">
             {t('practice.thisWeek')}
           </AppText>
@@ -37,7 +39,12 @@ export const ThisWeek: FC<Props> = ({ week, streaks, onEditGoal }) => {
         <Row style={styles.streaks}>
           {(['current', 'longest'] as const).map(streak => (
             <Fill key={streak} accessible>
-              <AppText variant="section" tone="brand" centered>
+              <AppText
+                variant="section"
+                tone="brand"
+                centered
+                maxFontSizeMultiplier={1.2}
+              >
                 {t('practice.weeks', { count: streaks[streak] })}
               </AppText>
               <AppText variant="caption" tone="muted" centered>
@@ -59,6 +66,7 @@ export const ThisWeek: FC<Props> = ({ week, streaks, onEditGoal }) => {
 const useStyles = themedStyles(colors => ({
   card: { gap: SPACE.padding },
   words: { gap: 3 },
+  largeWords: { minWidth: 190 },
   streaks: {
     alignItems: 'flex-start',
     paddingTop: SPACE.padding,

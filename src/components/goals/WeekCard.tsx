@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePracticePull } from '../../hooks/practice/usePracticePull';
 import { useStanding } from '../../hooks/practice/useStanding';
 import { useWeekWords } from '../../hooks/practice/useWeekWords';
+import { useIsTextOversized } from '../../hooks/useLayout';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../theme';
 import {
@@ -28,6 +29,7 @@ export const WeekCard: FC<Props> = ({ gainedMinutes = 0, onPress }) => {
   const words = useWeekWords();
   const { loaded, error } = usePracticePull();
   const { week, streaks } = useStanding();
+  const isTextOversized = useIsTextOversized();
   if (!loaded) {
     // Zero totals would misreport an account whose practice failed to load.
     return error ? null : <Skeleton />;
@@ -37,9 +39,9 @@ export const WeekCard: FC<Props> = ({ gainedMinutes = 0, onPress }) => {
     week.goal?.metric === 'minutes' ? gainedMinutes : Math.sign(gainedMinutes);
   const card = (
     <Card>
-      <Row gap={SPACE.cards}>
+      <Row wrap={isTextOversized} gap={SPACE.cards}>
         <GoalRing week={week} gain={gain} />
-        <Fill style={styles.words}>
+        <Fill style={[styles.words, isTextOversized && styles.largeWords]}>
           <AppText variant="strong">{words.nudge(week)}</AppText>
           <AppText variant="caption" tone="muted">
             {words.totals(week)}
@@ -58,4 +60,7 @@ export const WeekCard: FC<Props> = ({ gainedMinutes = 0, onPress }) => {
   return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 };
 
-const styles = StyleSheet.create({ words: { gap: 3 } });
+const styles = StyleSheet.create({
+  words: { gap: 3 },
+  largeWords: { minWidth: 190 },
+});

@@ -20,10 +20,11 @@ export const ItemHeading: FC<Props> = ({ card, stream }) => {
         role="heading"
         variant={stream?.timeline.length ? 'section' : 'figure'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
       >
         {words.title(card)}
       </AppText>
-      <AppText tone="muted" numberOfLines={1}>
+      <AppText tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {[words.kind(card), card.teacherName].filter(Boolean).join(' · ')}
       </AppText>
       {stream && (

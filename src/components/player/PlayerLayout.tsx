@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useScreenShape } from '../../hooks/player/useScreenShape';
 import type { PlaybackController } from '../../services/player/playbackController';
+import { useColumnMargin } from '../../hooks/useLayout';
 import { RADII, SPACE } from '../../theme';
 import { LETTERBOX_COLOR } from '../../theme/player';
 import { ControlsOverlay } from './ControlsOverlay';
@@ -28,6 +29,8 @@ export const PlayerLayout: FC<Props> = ({
   ...slots
 }) => {
   const { isLandscape, isTall } = useScreenShape();
+  const columnMargin = useColumnMargin();
+  const artworkMargin = SPACE.gutter + (isLandscape ? 0 : columnMargin);
   // The first render mounts only the media, so loading starts before the controls render.
   const showControls = useDeferredValue(true, false);
   const showPanel = showControls && !isFullScreen;
@@ -45,7 +48,10 @@ export const PlayerLayout: FC<Props> = ({
         <View
           style={[
             hasFixedHeight ? styles.widescreen : styles.fill,
-            kind === 'audio' && styles.artwork,
+            kind === 'audio' && [
+              styles.artwork,
+              { marginHorizontal: artworkMargin },
+            ],
             isFullScreen && styles.letterbox,
           ]}
         >
@@ -78,7 +84,6 @@ const styles = StyleSheet.create({
   letterbox: { backgroundColor: LETTERBOX_COLOR },
   artwork: {
     overflow: 'hidden',
-    margin: SPACE.gutter,
     marginTop: SPACE.chips,
     marginBottom: SPACE.cards,
     borderRadius: RADII.hero,

@@ -23,7 +23,7 @@ export const NoticeCard: FC<Props> = ({ notice, unread }) => {
   return (
     <View role="article" aria-label={pick(notice.title)} style={styles.notice}>
       <View style={styles.text}>
-        <Row>
+        <Row wrap>
           <AppText variant="eyebrow" tone="brand">
             {date(notice.publishedAt)}
           </AppText>

@@ -61,7 +61,7 @@ const es: typeof en = {
   seeAll: 'Ver todo',
   loading: 'Cargando',
   clearSearch: 'Borrar la búsqueda',
-  minutes: '{{count, number}} min',
+  minutes: '{{count, number}}\u00a0min',
   offline: 'No tienes conexión',
   offlineBanner: 'Sin conexión. Ves lo guardado en el dispositivo.',
   failed: 'No se pudo cargar',

@@ -1,6 +1,7 @@
 import { SHOWCASE } from '../../../dev/sample/showcase';
 import { placeOf } from '../../support/practice.js';
 import { NEW_MEMBER, NON_MEMBER, SAMPLE_EXPIRED_MEMBER } from '../accounts.js';
+import { waitUntilRendered } from '../rendering.js';
 import { createNetworkStates } from './networkStates.js';
 
 const CLASS_ID = SHOWCASE.sunriseStandingFlow.id;
@@ -53,8 +54,10 @@ export const CATALOG_SCENARIOS = {
     },
     cached: {
       path: '/home',
-      async act({ page }) {
-        await page.waitForLoadState('networkidle');
+      async act({ page, t }) {
+        await page.getByText(t('home.learning')).waitFor();
+        await page.getByText(t('home.mantra')).waitFor();
+        await waitUntilRendered(page);
         await page.context().setOffline(true);
       },
       expected: 'common.offlineBanner',

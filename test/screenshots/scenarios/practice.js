@@ -28,7 +28,11 @@ const audio = {
 
 export const PRACTICE_SCENARIOS = {
   Player: {
-    video: { ...video, act: pauseMedia, expected: 'player.poses.now' },
+    video: {
+      ...video,
+      act: pauseMedia,
+      expected: ['player.poses.next', { pose: '' }],
+    },
     landscape: {
       ...video,
       async act({ page, press }) {
