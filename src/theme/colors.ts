@@ -46,3 +46,15 @@ export const BENEFIT_COLORS: Record<Benefit, string> = {
   mobility: '#00866C',
   longevity: '#795548',
 };
+
+/** For icons and bars on a dark card, where BENEFIT_COLORS lack contrast. */
+export const BENEFIT_COLORS_ON_DARK: Record<Benefit, string> = {
+  'waking-energised': '#F0B04A',
+  calm: '#64B5F6',
+  strength: '#FF7DA6',
+  focus: '#D68BE3',
+  sleep: '#A98EE8',
+  flexibility: '#81C784',
+  mobility: '#4DC7AE',
+  longevity: '#C4A193',
+};

@@ -1,7 +1,13 @@
 import memoize from 'lodash/memoize';
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { DARK, LIGHT, type Colors } from './colors';
+import {
+  BENEFIT_COLORS,
+  BENEFIT_COLORS_ON_DARK,
+  DARK,
+  LIGHT,
+  type Colors,
+} from './colors';
 
 /** `App` provides the system's theme. A nested provider overrides it. */
 export const ColorsContext = createContext<Colors>(LIGHT);
@@ -11,6 +17,9 @@ export const useSystemColors = (): Colors =>
   useColorScheme() === 'dark' ? DARK : LIGHT;
 
 export const useColors = (): Colors => use(ColorsContext);
+
+export const useBenefitAccentColors = (): typeof BENEFIT_COLORS =>
+  useColors() === DARK ? BENEFIT_COLORS_ON_DARK : BENEFIT_COLORS;
 
 /** Makes a hook that gives a style sheet in the current theme. */
 export const themedStyles = <T extends StyleSheet.NamedStyles<T>>(

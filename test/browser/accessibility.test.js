@@ -20,11 +20,14 @@ const HTML_BY_DEFECT = {
   'color-contrast': '<p style="color: #ccc">Calm</p>',
   'has no control role': '<div tabindex="0" style="cursor: pointer">Play</div>',
   'No label': '<button>▶</button>',
-  'has a target of 43x44': '<button style="width: 43px; height: 44px">Go</button>',
+  'has a target of 43x44':
+    '<button style="width: 43px; height: 44px">Go</button>',
   'No text equivalent': '<svg></svg>',
   'Unresolved text': '<p>home.title</p>',
-  'breaks across lines': '<p style="width: 20px; overflow-wrap: break-word">Meditation</p>',
-  'overflows its parent': '<div style="display: flex; width: 20px"><p dir="auto">Meditation</p></div>',
+  'breaks across lines':
+    '<p style="width: 20px; overflow-wrap: break-word">Meditation</p>',
+  'overflows its parent':
+    '<div style="display: flex; width: 20px"><p dir="auto">Meditation</p></div>',
 };
 
 test('the audit reports each kind of defect', async ({ page }) => {
@@ -32,7 +35,9 @@ test('the audit reports each kind of defect', async ({ page }) => {
 
   expect(await auditScreen(page)).toEqual(
     expect.arrayContaining(
-      Object.keys(HTML_BY_DEFECT).map(defect => expect.stringContaining(defect)),
+      Object.keys(HTML_BY_DEFECT).map(defect =>
+        expect.stringContaining(defect),
+      ),
     ),
   );
 });

@@ -52,7 +52,12 @@ const findControlDefects = () => {
 /** Runs in the page. A drawing needs a text equivalent, or must be marked as decorative. */
 const findUnlabeledGraphics = () =>
   [...document.querySelectorAll('svg')]
-    .filter(svg => !svg.closest('[role=img][aria-label], [aria-hidden=true]'))
+    .filter(
+      svg =>
+        !svg.closest(
+          ':is([role=img], [role=progressbar])[aria-label], [aria-hidden=true]',
+        ),
+    )
     .map(svg => `No text equivalent: ${svg.outerHTML.slice(0, 200)}`);
 
 /** Runs in the page. Finds unresolved translations, and words too wide for their line. */

@@ -12,7 +12,7 @@ const INNER_PETAL_ANGLES = [11.25, 33.75, 56.25, 78.75];
 /** One quadrant of a lotus, centered on the top left corner. */
 const CornerOrnament: FC<ViewProps> = ({ style }) => (
   <View style={[styles.ornament, style]}>
-    <Svg width={ORNAMENT_SIZE} height={ORNAMENT_SIZE}>
+    <Svg aria-hidden width={ORNAMENT_SIZE} height={ORNAMENT_SIZE}>
       <G
         fill={CERTIFICATE_COLORS.background}
         stroke={CERTIFICATE_COLORS.accent}

@@ -18,7 +18,8 @@ export const QrCode: FC<Props> = memo(({ text, size }) => {
     row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
   );
   return (
-    <Svg aria-hidden
+    <Svg
+      aria-hidden
       width={size}
       height={size}
       viewBox={`0 0 ${moduleCount} ${moduleCount}`}

@@ -3,7 +3,7 @@ import { wholeMinutes } from '@remanso/core/rules/duration';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { BENEFIT_COLORS, SPACE } from '../../theme';
+import { SPACE, useBenefitAccentColors } from '../../theme';
 import { BENEFIT_ICONS } from '../catalog/icons';
 import { AppText, Card, Fill, Icon, Row } from '../common';
 
@@ -14,18 +14,19 @@ interface Props {
 
 export const BenefitBars: FC<Props> = ({ benefits }) => {
   const { t } = useWords();
-  const most = benefits[0]?.[1] || 1;
+  const accentColors = useBenefitAccentColors();
+  const maxMinutes = benefits[0]?.[1] || 1;
   return (
     <Card>
       <AppText variant="caption" tone="muted">
         {t(benefits.length > 0 ? 'practice.lastWeeks' : 'practice.noBenefits')}
       </AppText>
       {benefits.map(([benefit, minutes]) => {
-        const paint = { backgroundColor: BENEFIT_COLORS[benefit] };
+        const fillStyle = { backgroundColor: accentColors[benefit] };
         return (
           <Row key={benefit} accessible gap={SPACE.cards}>
-            <View style={[styles.disc, paint]}>
-              <Icon name={BENEFIT_ICONS[benefit]} size={20} tone="onArt" />
+            <View style={[styles.disc, fillStyle]}>
+              <Icon name={BENEFIT_ICONS[benefit]} size={20} tone="card" />
             </View>
             <Fill>
               <Row>
@@ -41,8 +42,8 @@ export const BenefitBars: FC<Props> = ({ benefits }) => {
               <View
                 style={[
                   styles.bar,
-                  paint,
-                  { width: `${(100 * minutes) / most}%` },
+                  fillStyle,
+                  { width: `${(100 * minutes) / maxMinutes}%` },
                 ]}
               />
             </Fill>

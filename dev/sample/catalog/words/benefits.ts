@@ -165,7 +165,7 @@ export const BENEFIT_WORDS: Record<Benefit, BenefitWords> = {
       ['Twilight', 'del crepúsculo'],
       ['Firefly', 'de las luciérnagas'],
       ['Night Tide', 'de marea nocturna'],
-      ['Pyjama', 'en pijama'],
+      ['Pajama', 'en pijama'],
       ['New Moon', 'de luna nueva'],
       ['Fireside', 'junto al fuego'],
       ['Lullaby', 'del arrullo'],
