@@ -11,6 +11,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../http/Refusal';
 import { isAddressRefused } from '../../mail/mailer';
+import { getClientNetwork } from '../clientNetwork';
 import { fingerprint } from '../keys';
 import { limitOf, withinLimits, type Limit } from '../limits';
 import { codes } from '../tables';
@@ -37,7 +38,7 @@ const sendLimits = (
 ): [wait: Limit, byAddress: Limit, byIp: Limit] => [
   limitOf(context, 'resend', hashOf(context, challenge)),
   limitOf(context, 'unusedCodesByAddress', challenge.address),
-  limitOf(context, 'unusedCodesByIp', challenge.ip),
+  limitOf(context, 'unusedCodesByIp', getClientNetwork(challenge.ip)),
 ];
 
 /** The earlier code stays good until the new one is on its way. */

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { getClientNetwork } from '../clientNetwork';
 import { limitOf } from '../limits';
 import { nonces } from '../tables';
 
@@ -11,7 +12,7 @@ export const issueNonce = async (
   context: Context,
   ip?: string,
 ): Promise<string> => {
-  await limitOf(context, 'noncesByIp', ip).take();
+  await limitOf(context, 'noncesByIp', getClientNetwork(ip)).take();
   const nonce = randomBytes(32).toString('hex');
   await context.db
     .insert(nonces)
