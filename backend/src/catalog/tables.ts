@@ -94,6 +94,7 @@ export const contentItems = pgTable(
   },
   table => [
     index().on(table.revision),
+    index().on(table.teacherId),
     check('content_items_ceu_hours', sql`${table.ceuHours} >= 0`),
   ],
 );
@@ -108,7 +109,10 @@ export const item = () =>
 export const contentTerms = pgTable(
   'content_terms',
   { contentId: item(), termId: term(), position: integer().notNull() },
-  table => [primaryKey({ columns: [table.contentId, table.termId] })],
+  table => [
+    primaryKey({ columns: [table.contentId, table.termId] }),
+    index().on(table.termId),
+  ],
 );
 
 export const recordings = pgTable(
@@ -146,6 +150,7 @@ export const poseCues = pgTable(
   },
   table => [
     primaryKey({ columns: [table.contentId, table.language, table.startSec] }),
+    index().on(table.poseId),
   ],
 );
 

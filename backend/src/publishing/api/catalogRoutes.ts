@@ -73,7 +73,6 @@ export const editorCatalogRoutes = (context: Context): Route[] => [
           { action: 'withdraw', subject: `${section}/${id}` },
           tx => remove(tx, id),
         );
-        await context.catalog.refresh();
       },
     }),
   ]),
