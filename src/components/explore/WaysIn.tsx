@@ -15,12 +15,24 @@ import { FilterGroup } from './FilterGroup';
 import { RecentSearches } from './RecentSearches';
 import { TeacherStrip } from './TeacherStrip';
 
+const StyleSection: FC = () => {
+  const { t } = useWords();
+  const counts = useFirstPageQuery({ facets: true }).data?.facets?.style;
+  if (!Object.values(counts ?? {}).some(Boolean)) {
+    return null;
+  }
+  return (
+    <Section title={t('explore.byStyle')}>
+      <FilterGroup name="style" counts={counts} />
+    </Section>
+  );
+};
+
 /** What Explore offers before anything is typed or chosen. */
 export const WaysIn: FC = memo(() => {
   const { t } = useWords();
   const margin = useColumnMargin();
   const startSearch = useStartSearch();
-  const styleCounts = useFirstPageQuery({ facets: true }).data?.facets?.style;
   const exclusives = useFilterOptions().style.filter(style => style.exclusive);
 
   return (
@@ -66,11 +78,7 @@ export const WaysIn: FC = memo(() => {
           </Row>
         </Section>
       )}
-      {Object.values(styleCounts ?? {}).some(Boolean) && (
-        <Section title={t('explore.byStyle')}>
-          <FilterGroup name="style" counts={styleCounts} />
-        </Section>
-      )}
+      <StyleSection />
       <TeacherStrip />
     </ScrollView>
   );
