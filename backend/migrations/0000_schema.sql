@@ -418,7 +418,10 @@ ALTER TABLE "notice_teachers" ADD CONSTRAINT "notice_teachers_teacher_id_teacher
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "content_items_revision_index" ON "content_items" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "content_items_teacher_id_index" ON "content_items" USING btree ("teacher_id");--> statement-breakpoint
+CREATE INDEX "content_terms_term_id_index" ON "content_terms" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "course_lessons_lesson_id_index" ON "course_lessons" USING btree ("lesson_id");--> statement-breakpoint
+CREATE INDEX "pose_cues_pose_id_index" ON "pose_cues" USING btree ("pose_id");--> statement-breakpoint
 CREATE INDEX "enrollments_course_id_index" ON "enrollments" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "playlists_user_id_index" ON "playlists" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
