@@ -11,11 +11,14 @@ const NETWORK_HANDLERS = {
   offline: route => route.abort('internetdisconnected'),
 };
 
-/** Overrides fields of a JSON response without changing the backend's data. */
+/** Overrides fields of a GET response without changing the backend's data. */
 const overrideResponse = (page, path, transform) =>
   page.route(
     url => url.pathname === `/api${path}`,
     async route => {
+      if (route.request().method() !== 'GET') {
+        return route.fallback();
+      }
       const response = await route.fetch();
       await route.fulfill({ response, json: transform(await response.json()) });
     },

@@ -1,26 +1,22 @@
 import type { FC, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useIsTextOversized } from '../../hooks/useLayout';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
-import { Fill, Row } from '../common';
+import { Row } from '../common';
 
 interface Props {
   primary: ReactNode;
-  /** Icon buttons. They move below `primary` when large text needs the full width. */
+  /** Icon buttons. They move below `primary` when its label needs the width. */
   children: ReactNode;
 }
 
-export const ActionRow: FC<Props> = ({ primary, children }) => {
-  const isTextOversized = useIsTextOversized();
-  return (
-    <Row wrap={isTextOversized} gap={10} style={styles.row}>
-      <Fill style={isTextOversized && styles.fullWidth}>{primary}</Fill>
-      {children}
-    </Row>
-  );
-};
+export const ActionRow: FC<Props> = ({ primary, children }) => (
+  <Row wrap style={styles.row}>
+    <View style={styles.primary}>{primary}</View>
+    <Row>{children}</Row>
+  </Row>
+);
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', rowGap: SPACE.cards },
-  fullWidth: { minWidth: '100%' },
+  primary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -63,10 +63,9 @@ const es: typeof en = {
   clearSearch: 'Borrar la búsqueda',
   minutes: '{{count, number}}\u00a0min',
   offline: 'No tienes conexión',
-  offlineBanner: 'Sin conexión. Ves lo guardado en el dispositivo.',
+  offlineBanner: 'Sin conexión. Mostramos lo ya cargado.',
   failed: 'No se pudo cargar',
-  notFoundLine:
-    'Puede que se haya retirado. Vuelve atrás para elegir otra cosa.',
+  notFoundLine: 'Puede que se haya retirado. Vuelve atrás y elige otra cosa.',
   linkFailed: 'No se pudo abrir el enlace.',
   tabs: {
     home: 'Inicio',

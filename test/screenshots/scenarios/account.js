@@ -27,6 +27,16 @@ export const ACCOUNT_SCENARIOS = {
       path: '/welcome',
       expected: 'account.welcome.energy.title',
     },
+    deleted: {
+      account: NEW_MEMBER,
+      path: '/settings',
+      async act({ page, press }) {
+        await press('account.deletion.title');
+        await page.getByRole('textbox').fill('DELETE');
+        await press('account.deletion.confirm');
+      },
+      expected: 'account.welcome.signedOut.deleted',
+    },
   },
   Auth: {
     email: { ...signIn, expected: 'account.signIn.google', pageCount: 2 },

@@ -1,3 +1,4 @@
+import { SHOWCASE } from '../../../dev/sample/showcase';
 import { NEW_MEMBER, SAMPLE_TEACHER } from '../accounts.js';
 import { createNetworkStates, UNKNOWN_UUID } from './networkStates.js';
 
@@ -58,6 +59,21 @@ export const LIBRARY_SCENARIOS = {
       path: getPlaylistPath,
       act: ({ press }) => press('library.itemOptions', { title: '' }),
       expected: 'library.actions.remove',
+    },
+    toast: {
+      account: NEW_MEMBER,
+      async path({ client }) {
+        const { body } = await client.post('/playlists', {
+          name: 'Rest',
+          itemIds: [SHOWCASE.deepRest.id, SHOWCASE.stillness1.id],
+        });
+        return `/playlists/${body.id}`;
+      },
+      async act({ press }) {
+        await press('library.itemOptions', { title: '' });
+        await press('library.actions.remove');
+      },
+      expected: 'library.removed',
     },
     delete: {
       path: getPlaylistPath,
