@@ -18,7 +18,7 @@ export const TeacherStrip: FC = () => {
   }
   return (
     <Section title={t('explore.byTeacher')}>
-      <Strip>
+      <Strip gap={4}>
         {teachers.map(({ id, name, photoUrl }) => (
           <Touchable
             key={id}
@@ -38,5 +38,5 @@ export const TeacherStrip: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  teacher: { width: 88, alignItems: 'center', gap: 8 },
+  teacher: { width: 96, alignItems: 'center', gap: 8 },
 });
