@@ -69,7 +69,11 @@ export const LIBRARY_SCENARIOS = {
         });
         return `/playlists/${body.id}`;
       },
-      async act({ press }) {
+      async act({ page, press }) {
+        // axe would report low contrast if it ran while the toast fades.
+        await page.addStyleTag({
+          content: ':has([role=alert]) { opacity: 1 !important }',
+        });
         await press('library.itemOptions', { title: '' });
         await press('library.actions.remove');
       },
