@@ -7,7 +7,7 @@ import {
 } from '@remanso/core/model/discovery';
 import { sumBy } from 'lodash-es';
 import type { ItemSet } from '../search/postings';
-import { itemsFor, optionsAmong, partOf, type Option } from './fitOptions';
+import { itemsFor, findBestOptions, partOf, type Option } from './fitOptions';
 import type { Taste } from './taste';
 
 const LEEWAY_SEC = 120;
@@ -105,7 +105,7 @@ export const fitTime = (
     if (role === (roles.includes('practice') ? 'practice' : roles.at(-1))) {
       items.intersection(index.tagged.anyOf([`benefit:${benefit}`]));
     }
-    return optionsAmong(taste, items, { role, benefit, lengths });
+    return findBestOptions(taste, items, { role, benefit, lengths });
   };
 
   const offered = suitable.clone();

@@ -2,7 +2,7 @@ import type { Benefit, ContentCard } from '@remanso/core/model/catalog';
 import type { FitPart, FitRole } from '@remanso/core/model/discovery';
 import { sumBy } from 'lodash-es';
 import type { Tag } from '../search/concepts';
-import { pageOf, ranksOf } from '../search/order';
+import { ranksOf } from '../search/order';
 import type { ItemSet } from '../search/postings';
 import type { SearchIndex } from '../search/searchIndex';
 import type { Taste } from './taste';
@@ -37,8 +37,8 @@ export const partOf = (
   return { role, card, durationSec: (recording ?? card).durationSec };
 };
 
-/** The best of some items at each length: not practised lately, then by benefit and level. */
-export const optionsAmong = (
+/** Returns the best of `items` for each of `lengths`: not recently practised, then by benefit and level. */
+export const findBestOptions = (
   taste: Taste,
   items: ItemSet,
   {
@@ -48,29 +48,31 @@ export const optionsAmong = (
   }: { role: FitRole; benefit: Benefit; lengths: number[] },
 ): Option[] => {
   const { index, user, practised } = taste;
-  const wishes = [
-    { weight: 6, met: items.new_difference(practised) },
-    { weight: 2, met: index.tagged.anyOf([`benefit:${benefit}`]) },
-    { weight: 1, met: index.tagged.anyOf([`level:${user.level}`]) },
+  const preferences = [
+    { weight: 6, matches: items.new_difference(practised) },
+    { weight: 2, matches: index.tagged.anyOf([`benefit:${benefit}`]) },
+    { weight: 1, matches: index.tagged.anyOf([`level:${user.level}`]) },
   ];
   const ranks = [
     ...ranksOf(
       index,
       items,
-      wishes.map(({ met }) => met),
+      preferences.map(({ matches }) => matches),
       'relevance',
     ),
   ];
   return lengths.flatMap(minutes => {
-    const lasting = index.tagged.anyOf([`minutes:${minutes}`]);
-    const best = ranks.find(rank => rank.intersects(lasting));
-    return pageOf(best ? [lasting.intersection(best)] : [], 0, 1).map(
-      position => ({
-        part: partOf(taste, role, index.listings[position]!.card),
-        cost: sumBy(wishes, ({ weight, met }) =>
-          met.has(position) ? 0 : weight,
-        ),
-      }),
-    );
+    for (const rank of ranks) {
+      const position = index.tagged.findFirstIn(rank, `minutes:${minutes}`);
+      if (position !== undefined) {
+        return {
+          part: partOf(taste, role, index.listings[position]!.card),
+          cost: sumBy(preferences, ({ weight, matches }) =>
+            matches.has(position) ? 0 : weight,
+          ),
+        };
+      }
+    }
+    return [];
   });
 };

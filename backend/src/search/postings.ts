@@ -54,6 +54,18 @@ export class Postings<Key> {
     return items;
   }
 
+  /** Returns the lowest position under `key` that is also in `items`. */
+  findFirstIn(items: ItemSet, key: Key): number | undefined {
+    const set = this.sets.get(key);
+    const positions = set?.intersects(items) ? set : this.lists.get(key);
+    for (const position of positions ?? []) {
+      if (items.has(position)) {
+        return position;
+      }
+    }
+    return undefined;
+  }
+
   countIn(items: ItemSet, key: Key): number {
     return (
       this.sets.get(key)?.intersection_size(items) ??
