@@ -36,15 +36,13 @@ const insertItems = async (
   itemIds: string[],
 ): Promise<void> => {
   if (itemIds.length > 0) {
-    await tx
-      .insert(playlistItems)
-      .values(
-        itemIds.map((contentId, position) => ({
-          playlistId,
-          contentId,
-          position,
-        })),
-      );
+    await tx.insert(playlistItems).values(
+      itemIds.map((contentId, position) => ({
+        playlistId,
+        contentId,
+        position,
+      })),
+    );
   }
 };
 
