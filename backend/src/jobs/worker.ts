@@ -1,43 +1,46 @@
-import { Logger, run, type Runner, type Task } from 'graphile-worker';
-import { mapValues } from 'lodash-es';
-import { ACCOUNT_CRON, accountTasks } from '../account/tasks';
+import type { Runner } from 'graphile-worker';
 import type { Context } from '../context';
-import { MEMBERSHIP_CRON, createMembershipTasks } from '../membership/tasks';
-import { teachingTasks } from '../teaching/tasks';
+import { startRunner } from './runner';
 
-/** The queue stores a failed job's error message, and SMTP and query errors quote personal data. */
-const redactErrors =
-  (task: Task): Task =>
-  async (payload, helpers) => {
-    try {
-      await task(payload, helpers);
-    } catch (cause) {
-      throw new Error('Task failed; see "job failed" in the log', { cause });
-    }
+const RESTART_DELAY_MS = 2000;
+
+interface Worker {
+  stop(): Promise<void>;
+}
+
+/** Keeps a job runner alive. A runner exits when it cannot record a job's result. */
+export const startWorker = async (context: Context): Promise<Worker> => {
+  let runner: Runner | undefined;
+  let restartTimer: NodeJS.Timeout | undefined;
+  let pendingRestart: Promise<void> | undefined;
+  let isStopping = false;
+
+  const launchRunner = async (): Promise<void> => {
+    runner = await startRunner(context);
+    runner.events.once('stop', scheduleRestart);
   };
 
-export const startWorker = (context: Context): Promise<Runner> =>
-  run({
-    pgPool: context.pool,
-    concurrency: 2,
-    noHandleSignals: true,
-    taskList: mapValues(
-      {
-        ...accountTasks(context),
-        ...createMembershipTasks(context),
-        ...teachingTasks(context),
-      },
-      task => task && redactErrors(task),
-    ),
-    crontab: [...ACCOUNT_CRON, ...MEMBERSHIP_CRON].join('\n'),
-    // The worker's own messages quote the error, and so may quote personal data.
-    logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
-      if (level === 'error') {
-        const error = meta?.error as Error | undefined;
-        context.log.error(
-          { err: error?.cause ?? error, task: taskIdentifier },
-          'job failed',
-        );
-      }
-    }),
-  });
+  const scheduleRestart = (): void => {
+    runner = undefined;
+    if (isStopping) {
+      return;
+    }
+    restartTimer = setTimeout(() => {
+      pendingRestart = launchRunner().catch(err => {
+        context.log.warn({ err }, 'job runner restart failed');
+        scheduleRestart();
+      });
+    }, RESTART_DELAY_MS);
+  };
+
+  await launchRunner();
+
+  return {
+    async stop() {
+      isStopping = true;
+      clearTimeout(restartTimer);
+      await pendingRestart;
+      await runner?.stop();
+    },
+  };
+};
