@@ -169,7 +169,7 @@ test('a locked challenge lists its days and leads to the Paywall', async ({
     page.getByRole('group', { name: 'Days' }).getByRole('button'),
   ).toHaveCount(7);
 
-  await getButton(page, 'Unlock with a membership').click();
+  await getButton(page, 'Join to unlock').click();
 
   await expect(page).toHaveURL('/membership');
 });

@@ -169,7 +169,7 @@ test('a locked article shows only its description and leads to the Paywall', asy
   await expect(page.getByText('How to start, how to keep going')).toBeVisible();
   await expect(page.locator('iframe')).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Unlock with a membership' }).click();
+  await page.getByRole('button', { name: 'Join to unlock' }).click();
 
   await expect(page).toHaveURL('/membership');
 });

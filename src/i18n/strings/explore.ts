@@ -56,7 +56,7 @@ const en = {
 };
 
 const es: typeof en = {
-  search: 'Postura, estilo o docente',
+  search: 'Buscar clases',
   suggestions: 'Sugerencias',
   recent: 'Búsquedas recientes',
   clear: 'Borrar',

@@ -1,6 +1,6 @@
 const en = {
   enroll: 'Enroll',
-  unlock: 'Unlock with a membership',
+  unlock: 'Join to unlock',
   steps: {
     course: 'Lesson {{number}}',
     challenge: 'Day {{number}}',
@@ -65,7 +65,7 @@ const en = {
 
 const es: typeof en = {
   enroll: 'Inscribirme',
-  unlock: 'Desbloquear con la membresía',
+  unlock: 'Hazte miembro',
   steps: {
     course: 'Lección {{number}}',
     challenge: 'Día {{number}}',

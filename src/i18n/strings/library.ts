@@ -104,10 +104,10 @@ const es: typeof en = {
   },
   form: {
     name: 'Nombre',
-    namePlaceholder: 'Ponle nombre a tu lista',
+    namePlaceholder: 'Ponle un nombre',
     nameInvalid: 'Escribe un nombre de 1 a {{max}} caracteres.',
     theme: 'Tema (opcional)',
-    themePlaceholder: 'Elige uno o escribe el tuyo',
+    themePlaceholder: 'Elige o escribe uno',
     themeInvalid: 'Usa {{max}} caracteres como máximo.',
     poses: 'Posturas (opcional)',
     posesInvalid: 'Elige {{max}} posturas como máximo.',
