@@ -10,5 +10,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@shopify|expo|@reduxjs|react-redux|immer|standard-navigation)',
   ],
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/browserSetup.js',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
