@@ -106,7 +106,10 @@ test('a result leads to its detail and its teacher', async ({ page }) => {
   await getSearchField(page).fill(item.title.en);
   await getSearchField(page).press('Enter');
 
-  await getButton(page, item.title.en).click();
+  // The teacher's name distinguishes the result from the recent-search chip.
+  await getButton(page, item.title.en)
+    .filter({ hasText: teacher.name })
+    .click();
   await page.getByText('Biography and classes').click();
 
   await expect(page.getByText(teacher.bio.en)).toBeVisible();
